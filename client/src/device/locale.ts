@@ -1,0 +1,9 @@
+/** Each property gives the current system setting, so read it where it is used. */
+export interface Locale {
+  readonly languageTag: string;
+  /** ISO 3166-1 alpha-2. */
+  readonly region: string;
+  /** IANA name. */
+  readonly timeZone: string;
+  readonly uses24HourClock: boolean;
+}
