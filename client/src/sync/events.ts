@@ -1,0 +1,168 @@
+import { callApi } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { queryClient, queryKeys } from '@/api/queryClient';
+import type { EventDetail, EventFields, EventMetadata, EventSummary, Guest } from '@/api/types';
+import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
+import { getGuestChanges } from '@/lib/sync/guestChanges';
+import type { GuestsContent } from '@/lib/sync/rules';
+import { createDraft, eventStore, getEventFields, keepDraft } from '@/store/events';
+import { editGuests, getGuests, guestsStore } from '@/store/guests';
+import { addSyncNotice } from '@/store/syncNotices';
+
+import type { DocumentEndpoint } from './documentEndpoint';
+import { receiveVersions, removeUnlistedDocuments } from './receiveVersions';
+import { uploadDocument } from './uploadDocument';
+
+interface GuestsBody {
+  revision: number;
+  guests: Guest[];
+}
+
+const getEventPath = (eventId: string): { event_id: string } => ({ event_id: eventId });
+
+const eventEndpoint: DocumentEndpoint<EventFields, EventMetadata> = {
+  store: eventStore,
+  async uploadContent(id, content, base) {
+    const body = { ...content, baseRevision: base.revision };
+    return toEventVersion(
+      await callApi((api) => api.PUT('/events/{event_id}', { params: { path: getEventPath(id) }, body })),
+    );
+  },
+  parseCurrent: (current) => toEventVersion(current as EventSummary),
+  handleGone: removeEvent,
+  deletion: {
+    uploadDeletion: (id, baseRevision) =>
+      callApi((api) =>
+        api.DELETE('/events/{event_id}', { params: { path: getEventPath(id), query: { baseRevision } } }),
+      ),
+    handleRestored: (id) =>
+      addSyncNotice({
+        kind: 'deletionRefused',
+        subject: 'event',
+        documentId: id,
+        name: getEventFields(id)?.title ?? '',
+      }),
+  },
+};
+
+const guestsEndpoint: DocumentEndpoint<GuestsContent, null> = {
+  store: guestsStore,
+  async uploadContent(id, content, base) {
+    const body = { ...getGuestChanges(base.content.guests, content.guests), baseRevision: base.revision };
+    return toGuestsVersion(
+      await callApi((api) => api.POST('/events/{event_id}/guests', { params: { path: getEventPath(id) }, body })),
+    );
+  },
+  parseCurrent: (current) => toGuestsVersion(current as GuestsBody),
+  handleGone: removeEvent,
+};
+
+/** Uploads an event, then its guests, which the server accepts only for an event that it has stored. */
+export async function uploadEvent(eventId: string): Promise<void> {
+  await uploadDocument(eventEndpoint, eventId);
+  const document = eventStore.getRecord(eventId);
+  if (document && document.base.revision > 0 && !document.isDeleted) await uploadDocument(guestsEndpoint, eventId);
+}
+
+/** Downloads every event, and the changed guests of those not past. A past event's guests are fetched on first use. */
+export async function downloadEvents(): Promise<void> {
+  const { events } = await callApi((api) => api.GET('/events'));
+  receiveVersions(eventEndpoint, Object.fromEntries(events.map((event) => [event.id, toEventVersion(event)])));
+  removeUnlistedDocuments(
+    eventEndpoint,
+    events.map(({ id }) => id),
+  );
+  for (const { id, status, guestsRevision } of events) {
+    const guestsDocument = guestsStore.getRecord(id);
+    const isNeeded = status !== 'past' || guestsDocument !== undefined;
+    if (isNeeded && guestsRevision !== (guestsDocument?.base.revision ?? 0)) await downloadEvent(id);
+  }
+}
+
+export async function downloadEvent(eventId: string): Promise<void> {
+  try {
+    receiveEvent(await callApi((api) => api.GET('/events/{event_id}', { params: { path: getEventPath(eventId) } })));
+  } catch (error) {
+    if (!(error instanceof ApiError && error.status === 410)) throw error;
+    removeEvent(eventId);
+  }
+}
+
+export function receiveEvent({ guests, ...summary }: EventDetail): void {
+  receiveVersions(guestsEndpoint, { [summary.id]: toGuestsVersion({ revision: summary.guestsRevision, guests }) });
+  receiveVersions(eventEndpoint, { [summary.id]: toEventVersion(summary) });
+}
+
+/** Removes an event that the server no longer has. Unsynced edits to it become a new draft. */
+function removeEvent(eventId: string): void {
+  const document = eventStore.getRecord(eventId);
+  const guestsDocument = guestsStore.getRecord(eventId);
+  if (
+    document &&
+    !document.isDeleted &&
+    (hasLocalEdits(document) || (guestsDocument && hasLocalEdits(guestsDocument)))
+  ) {
+    const fields = getContent(document);
+    const copyId = createDraft(fields);
+    keepDraft(copyId);
+    if (guestsDocument) editGuests(copyId, () => getGuests(eventId));
+    addSyncNotice({ kind: 'keptAsCopy', subject: 'event', documentId: eventId, copyId, name: fields.title });
+  }
+  eventStore.deleteRecord(eventId);
+  guestsStore.deleteRecord(eventId);
+  queryClient.removeQueries({ queryKey: queryKeys.replies(eventId) });
+  queryClient.removeQueries({ queryKey: queryKeys.thankYou(eventId) });
+}
+
+export function deleteEvent(eventId: string): void {
+  eventStore.markDeleted(eventId);
+  if (!eventStore.getRecord(eventId)) guestsStore.deleteRecord(eventId);
+}
+
+function toEventVersion(summary: EventSummary): ServerVersion<EventFields, EventMetadata> {
+  const {
+    id: _id,
+    revision,
+    occasionId,
+    designId,
+    title,
+    hostName,
+    startAt,
+    endAt,
+    timezone,
+    place,
+    message,
+    potluck,
+    showAttendees,
+    groupLinkEnabled,
+    emailRemindersEnabled,
+    dishes,
+    ...metadata
+  } = summary;
+  const content: EventFields = {
+    occasionId,
+    designId,
+    title,
+    hostName,
+    startAt: normalizeInstant(startAt),
+    endAt: normalizeInstant(endAt),
+    timezone,
+    place,
+    message,
+    potluck,
+    showAttendees,
+    groupLinkEnabled,
+    emailRemindersEnabled,
+    dishes,
+  };
+  return { revision, content, metadata };
+}
+
+function toGuestsVersion({ revision, guests }: GuestsBody): ServerVersion<GuestsContent, null> {
+  return { revision, content: { guests }, metadata: null };
+}
+
+/** The merge compares instants as strings, and the server omits the milliseconds that `toISOString` writes. */
+function normalizeInstant(instant: string | null): string | null {
+  return instant === null ? null : new Date(instant).toISOString();
+}

@@ -1,0 +1,85 @@
+import { ApiError, OfflineError } from '@/api/errors';
+import { queryClient } from '@/api/queryClient';
+import { needsUpload } from '@/lib/sync/document';
+import { eventStore } from '@/store/events';
+import { guestsStore } from '@/store/guests';
+import { listStore } from '@/store/lists';
+import { useSessionStore } from '@/store/session';
+
+import { downloadEvent, downloadEvents, uploadEvent } from './events';
+import { downloadList, downloadLists, uploadList } from './lists';
+import { runInSyncQueue } from './syncQueue';
+
+export const documentStores = [eventStore, guestsStore, listStore] as const;
+
+/** What a run downloads after it has uploaded every changed document. */
+export interface DownloadScope {
+  isFull: boolean;
+  eventIds: Set<string>;
+  listIds: Set<string>;
+}
+
+type SyncStep = () => Promise<void>;
+
+export function hasUploadableChanges(): boolean {
+  return documentStores.some((store) =>
+    store.listRecords().some((document) => needsUpload(document) && !document.refusal),
+  );
+}
+
+/** One pass of the loop. A failing step does not block the others; the first error is rethrown at the end. */
+export async function runSync({ isFull, eventIds, listIds }: DownloadScope): Promise<void> {
+  if (isFull) clearRefusals();
+  const uploads: SyncStep[] = [
+    ...eventStore.listRecords().map(
+      ({ id }) =>
+        () =>
+          uploadEvent(id),
+    ),
+    ...listStore.listRecords().map(
+      ({ id }) =>
+        () =>
+          uploadList(id),
+    ),
+  ];
+  const downloads: SyncStep[] = [
+    ...(isFull ? [downloadEvents, downloadLists] : []),
+    ...[...eventIds].map((id) => () => downloadEvent(id)),
+    ...[...listIds].map((id) => () => downloadList(id)),
+  ];
+  const errors: unknown[] = [];
+  for (const step of [...uploads, ...downloads]) {
+    if (useSessionStore.getState().token === null) return;
+    try {
+      await step();
+    } catch (error) {
+      if (error instanceof OfflineError) throw error;
+      errors.push(error);
+    }
+  }
+  if (isFull) void queryClient.invalidateQueries();
+  if (errors.length > 0) throw errors[0];
+}
+
+/**
+ * Uploads an event and its guests, then downloads them. Rejects with OfflineError, or with an ApiError that carries the
+ * code of a refusal, such as `guest_limit`. Edits that wait for "Save changes" stay on the device.
+ */
+export function syncEvent(eventId: string): Promise<void> {
+  return runInSyncQueue(async () => {
+    clearRefusals(eventId);
+    await uploadEvent(eventId);
+    const refusal = eventStore.getRecord(eventId)?.refusal ?? guestsStore.getRecord(eventId)?.refusal;
+    if (refusal) throw new ApiError(refusal.code.endsWith('_limit') ? 402 : 422, refusal);
+    await downloadEvent(eventId);
+  });
+}
+
+/** Lets refused documents be uploaded again: the cause, such as the plan, may have changed on the server. */
+function clearRefusals(onlyId?: string): void {
+  for (const store of documentStores) {
+    for (const { id, refusal } of store.listRecords()) {
+      if (refusal && (onlyId ?? id) === id) store.clearRefusal(id);
+    }
+  }
+}
