@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { EventFields, EventMetadata } from '@/api/types';
+import { getUpdateTime } from '@/lib/events/eventListing';
 import { createDocument, getContent, saveContent, type SyncDocument } from '@/lib/sync/document';
 import { eventRules } from '@/lib/sync/rules';
 
@@ -69,11 +70,6 @@ export function isListedEvent(document: EventDocument): boolean {
 export function getEventFields(eventId: string): EventFields | undefined {
   const document = eventStore.getRecord(eventId);
   return document && !document.isDeleted ? getContent(document) : undefined;
-}
-
-/** The later of the last edit on this device and the last change on the server, in milliseconds. */
-export function getUpdateTime({ base, edits, editedAt }: EventDocument): number {
-  return Date.parse(edits === null && base.metadata ? base.metadata.updatedAt : editedAt);
 }
 
 function getLastHostName(): string {
