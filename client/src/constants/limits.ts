@@ -1,0 +1,21 @@
+/** Text lengths are in Unicode code points, as the server counts them. */
+export const limits = {
+  titleLength: 120,
+  placeLength: 300,
+  nameLength: 100,
+  messageLength: 1000,
+  noteLength: 300,
+  dishNameLength: 60,
+  dishCount: 100,
+  dishQuantity: 20,
+  partySize: 20,
+  guestCount: 2000,
+  listCount: 200,
+  pastedTextLength: 2_000_000,
+  groupTextRecipientCount: 10,
+  freeGuestCount: 3,
+  freeEventCount: 1,
+  photoCount: 6,
+  photoLongEdge: 1600,
+  passwordMinLength: 8,
+} as const;
