@@ -16,6 +16,5 @@ export const limits = {
   freeGuestCount: 3,
   freeEventCount: 1,
   photoCount: 6,
-  photoLongEdge: 1600,
   passwordMinLength: 8,
 } as const;

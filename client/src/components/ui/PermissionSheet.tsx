@@ -1,11 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Contact from 'lucide-react-native/icons/contact';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { sizes } from '@/constants/spacing';
+import { getDeviceServices } from '@/device/services';
 import { hidePermissionSheet, usePermissionSheetStore } from '@/store/permissionSheet';
-import { showToast } from '@/store/toast';
 
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -29,11 +28,7 @@ const CONTENT_BY_PERMISSION = {
 
 async function openSystemSettings(): Promise<void> {
   hidePermissionSheet();
-  try {
-    await Linking.openSettings();
-  } catch {
-    showToast('Open your device’s Settings and choose Festoon', { tone: 'info' });
-  }
+  await getDeviceServices().linking.openSettings();
 }
 
 export function PermissionSheet(): ReactElement {

@@ -1,0 +1,55 @@
+import {
+  type ComponentType,
+  Fragment,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useState,
+} from 'react';
+
+const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+
+interface ModalProps {
+  ref: Ref<unknown>;
+  onDismiss?: () => void;
+  containerComponent?: ComponentType<{ children: ReactNode }>;
+  backdropComponent?: ComponentType;
+  footerComponent?: (props: object) => ReactNode;
+  children: ReactNode;
+}
+
+/** The library's own mock renders no footer or backdrop, and never calls `onDismiss`. */
+function BottomSheetModal({
+  ref,
+  onDismiss,
+  containerComponent: Container = Fragment,
+  backdropComponent: Backdrop,
+  footerComponent,
+  children,
+}: ModalProps) {
+  const [isDismissed, setIsDismissed] = useState(false);
+  useImperativeHandle(ref, () => ({ present: () => setIsDismissed(false), dismiss: () => setIsDismissed(true) }));
+  useEffect(() => {
+    if (isDismissed) onDismiss?.();
+  }, [isDismissed, onDismiss]);
+
+  if (isDismissed) return null;
+  return (
+    <Container>
+      {Backdrop && <Backdrop />}
+      {children}
+      {footerComponent?.({})}
+    </Container>
+  );
+}
+
+const renderChildren = ({ children }: { children: ReactNode }) => children;
+
+export const bottomSheetMock = {
+  __esModule: true,
+  ...libraryMock,
+  BottomSheetModal,
+  BottomSheetBackdrop: renderChildren,
+  BottomSheetFooter: renderChildren,
+};
