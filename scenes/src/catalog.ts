@@ -1,0 +1,3 @@
+export { occasions } from '../dist/occasions';
+export type * from './catalogTypes';
+export * from './format';
