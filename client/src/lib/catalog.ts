@@ -28,6 +28,10 @@ export function getCoverDesign(occasion: Occasion): Design {
   return design;
 }
 
+export function getSuggestedTitle(occasion: Occasion): string {
+  return occasion.suggestedTitles[0] ?? occasion.name;
+}
+
 /** An unknown `designId` gives the cover design of `occasionId`, or of the fallback occasion. */
 export function getDesign(designId: string, occasionId: string = FALLBACK_OCCASION_ID): Design {
   return designsById.get(designId) ?? getCoverDesign(getOccasion(occasionId));

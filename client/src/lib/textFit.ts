@@ -62,6 +62,7 @@ export function fitFontSize(text: string, options: TextFitOptions): number {
   for (let fontSize = maxFontSize; ; fontSize *= SIZE_STEP_RATIO) {
     const lineWidth = bounds.width / fontSize;
     if (widestWordWidth > lineWidth && fontSize > maxFontSize * WORD_BREAK_SIZE_RATIO) continue;
-    if (countLines(wordWidths, spaceWidth, lineWidth) * fontSize * lineHeightRatio <= bounds.height) return fontSize;
+    const textHeight = countLines(wordWidths, spaceWidth, lineWidth) * fontSize * lineHeightRatio;
+    if (Math.round(textHeight) <= bounds.height) return fontSize;
   }
 }

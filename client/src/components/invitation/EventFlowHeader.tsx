@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Header } from '@/components/ui/Header';
+import { Pressable } from '@/components/ui/Pressable';
+import { sizes, spacing } from '@/constants/spacing';
+import { openPreview } from '@/hooks/eventFlowNavigation';
+import { useEventSelector } from '@/hooks/useEvent';
+import { getDesign, getOccasion } from '@/lib/catalog';
+
+import { DesignThumbnail } from './DesignThumbnail';
+import { FlowProgress, type FlowStep } from './FlowProgress';
+
+interface EventFlowHeaderProps {
+  eventId: string;
+  step: FlowStep;
+  /** Replaces the event's title. */
+  title?: string;
+  /** Replaces the thumbnail that opens the preview. */
+  trailing?: ReactNode;
+  onBack?: () => void;
+}
+
+export function EventFlowHeader({ eventId, step, title, trailing, onBack }: EventFlowHeaderProps): ReactElement {
+  const heading = useEventSelector(
+    eventId,
+    (fields) => title ?? (fields.title.trim() || getOccasion(fields.occasionId).name),
+  );
+  const design = useEventSelector(eventId, ({ designId, occasionId }) => getDesign(designId, occasionId));
+  const thumbnail = design && (
+    <Pressable label="Preview the invitation" onPress={() => openPreview(eventId)}>
+      <DesignThumbnail design={design} size={sizes.touchTarget} />
+    </Pressable>
+  );
+
+  return (
+    <View style={styles.header}>
+      <Header title={heading} buttonVariant="wash" onBack={onBack} trailing={trailing ?? thumbnail} />
+      <FlowProgress eventId={eventId} step={step} style={styles.progress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingBottom: spacing.md },
+  progress: { paddingHorizontal: spacing.screen },
+});
