@@ -23,7 +23,7 @@ function stripEmailDecorations(text: string): string {
 }
 
 function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  return /^[ -~]*$/.test(text) ? text.length : new TextEncoder().encode(text).length;
 }
 
 function isValidDomainLabel(label: string): boolean {

@@ -2,6 +2,7 @@ import { CONTACT_FIELDS, getContactKey, getContactKeys, type ContactField, type 
 
 export interface MergeableGuest extends Person {
   note?: string;
+  source?: string;
 }
 
 export interface GuestMerge<T> {
@@ -32,6 +33,7 @@ interface GuestNode<T> {
  *
  * The first guest of each group survives and takes its missing fields from the others. A protected guest always
  * survives; when two of them share a value, the later one loses it, so the result never repeats a phone or an email.
+ * The exception is a protected guest who joined by the group link, whose details are left as that guest typed them.
  * Order is preserved, and unchanged guests keep their object identity.
  */
 export function mergeDuplicateGuests<T extends MergeableGuest>(
@@ -50,8 +52,9 @@ export function mergeDuplicateGuests<T extends MergeableGuest>(
   const survivors = nodes.filter((node) => !node.match);
   const usedKeys = new Set<string>();
   for (const survivor of survivors) {
-    survivor.guest = claimContactKeys(survivor.guest, usedKeys);
+    if (survivor.guest.source !== 'group') survivor.guest = claimContactKeys(survivor.guest, usedKeys);
   }
+  for (const key of survivors.flatMap(({ guest }) => getContactKeys(guest))) usedKeys.add(key);
   for (const { guest, match } of nodes) {
     if (match) match.survivor.guest = fillMissingFields(match.survivor.guest, guest, usedKeys);
   }

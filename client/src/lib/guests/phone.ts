@@ -15,6 +15,8 @@ export type Region = string | null | undefined;
 const EXTENSION = /[ ,;]*\(?(?:extension|extn?|x|#)[ .:=]*\d{1,6}\)?$|[,;]+\d{1,6}#$/i;
 const SCIENTIFIC_NOTATION = /\d[.,]?\d*E\+?\d+$/i;
 const PHONE_CHARACTERS = /^\(?\+?[\d ()./-]+$/;
+/** Longer than any phone number, so cutting there only bounds the work spent on a refused value. */
+const MAX_PHONE_TEXT_LENGTH = 250;
 const MISSING_DIGIT_LABELS = ['one digit', 'two digits', 'three digits'];
 
 function getCountryCode(region: Region): CountryCode | undefined {
@@ -26,6 +28,7 @@ function getCountryCode(region: Region): CountryCode | undefined {
 function stripPhoneDecorations(text: string): string {
   return normalizeText(text)
     .trim()
+    .slice(0, MAX_PHONE_TEXT_LENGTH)
     .replace(/^(?:tel|sms):\/*|^[='"]+|["']+$/gi, '')
     .replace(/^\d{1,3}(?:,\d{3}){2,}$/, (digits) => digits.replaceAll(',', ''))
     .replace(/^(\d{7,})[.,]00?$/, '$1')

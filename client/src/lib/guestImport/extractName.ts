@@ -1,0 +1,85 @@
+import {
+  containsTerm,
+  FILLER_TERMS,
+  FULL_NAME_TERMS,
+  GENERIC_CONTACT_TERMS,
+  isContactLabelWord,
+  MOBILE_TERMS,
+  normalizeTerm,
+  QUALIFIER_TERMS,
+} from './vocabulary';
+
+const LETTER = /\p{L}/u;
+/** A comma followed by a space is left alone, since "Lee, Ann" is one name. */
+const CELL_SEPARATOR = /[\t;|]|,(?! )|(?<="), |, (?=")| -+>? /;
+const LEADING_PUNCTUATION = /^(?:[^\p{L}\d"“'‘]|\p{Extended_Pictographic})+|^(?:and|or) /u;
+const TRAILING_PUNCTUATION = /(?<![^\p{L}\p{M}\d.)"”'’])[^\p{L}\p{M}\d.)"”'’]+$| ?\.{2,}$/u;
+const ENCLOSING_QUOTES = /^["“'‘]+([^]*?)["”'’]+$/;
+const LINK_SCHEME = /\b(?:mailto|tel|sms):\/*$/i;
+const LABEL_BEFORE_COLON = /^([^:]{1,30}):\s*(?=\S)/;
+const PARENTHESIZED_SUFFIX = /\s?[([]([^()[\]]{1,20})[)\]]$/;
+/** Longer text is reported as a name that is too long; the patterns above are not linear in its length. */
+const MAX_ANALYZED_LENGTH = 1000;
+const INITIAL_LABELS = new Set(['m', 'c', 'h', 'w', 't', 'p', 'e']);
+
+/** Tells whether `text` only says what kind of contact follows: "Mobile", "Home phone", "E-mail address". */
+export function isContactLabel(text: string): boolean {
+  const term = normalizeTerm(text);
+  if (GENERIC_CONTACT_TERMS.has(term) || INITIAL_LABELS.has(term)) return true;
+  return term !== '' && term.split(' ').every((word) => isContactLabelWord(word) || QUALIFIER_TERMS.has(word));
+}
+
+export function hasMobileLabel(text: string): boolean {
+  return text.length > 2 && containsTerm(normalizeTerm(text), MOBILE_TERMS);
+}
+
+function trimPunctuation(text: string): string {
+  const trimmed = text.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, '');
+  const unquoted = trimmed.replace(ENCLOSING_QUOTES, '$1').replace(/""|\\"/g, '"');
+  const hasUnpairedQuote = unquoted.split('"').length % 2 === 0;
+  const balanced = hasUnpairedQuote ? unquoted.replace(/^"|"$/, '') : unquoted;
+  const name = balanced.includes('(') ? balanced : balanced.replace(/\)$/, '');
+  return name === text ? name : trimPunctuation(name);
+}
+
+/** Removes "(mobile)", ", home" or "Phone:" from the end of a name. A bare "Home" stays, since it can be a surname. */
+function stripTrailingLabel(name: string): string {
+  const parenthesized = PARENTHESIZED_SUFFIX.exec(name);
+  if (parenthesized?.[1] && isContactLabel(parenthesized[1])) return name.slice(0, parenthesized.index);
+
+  const commaIndex = name.lastIndexOf(', ');
+  if (commaIndex > 0 && isContactLabel(name.slice(commaIndex))) return name.slice(0, commaIndex);
+
+  const words = name.split(' ');
+  for (let index = Math.max(1, words.length - 3); index < words.length; index += 1) {
+    const suffix = words.slice(index).join(' ');
+    const startsWithLabel = isContactLabelWord(normalizeTerm(words[index] ?? '')) || /^\p{Ll}{2}/u.test(suffix);
+    if (startsWithLabel && isContactLabel(suffix)) return words.slice(0, index).join(' ');
+  }
+  return name;
+}
+
+function stripLeadingLabel(cell: string): string {
+  const label = LABEL_BEFORE_COLON.exec(cell);
+  return label?.[1] && FULL_NAME_TERMS.has(normalizeTerm(label[1])) ? cell.slice(label[0].length) : cell;
+}
+
+function isNamePart(cell: string): boolean {
+  return LETTER.test(cell) && !FILLER_TERMS.has(normalizeTerm(cell));
+}
+
+/** Returns the name in the text beside a contact, without separators, quotes and labels; '' when there is none. */
+export function extractName(text: string): string {
+  if (!LETTER.test(text)) return '';
+  if (text.length > MAX_ANALYZED_LENGTH) return text.trim();
+  const cells = text
+    .replace(LINK_SCHEME, '')
+    .split(CELL_SEPARATOR)
+    .map((cell) => trimPunctuation(stripLeadingLabel(cell).replace(/ +/g, ' ')))
+    .filter(isNamePart);
+  const nameCells = cells.filter((cell, index) => {
+    const isMiddleInitial = cell.length <= 2 && index > 0 && index < cells.length - 1;
+    return isMiddleInitial || !isContactLabel(cell);
+  });
+  return trimPunctuation(stripTrailingLabel(nameCells.join(' ')));
+}

@@ -1,0 +1,83 @@
+import type { Region } from '@/lib/guests/phone';
+
+import { isContactLabel } from './extractName';
+import { joinBlocks } from './joinBlocks';
+import { readLine } from './readLine';
+import type { RawEntry, ReadResult, SourceLine } from './types';
+import {
+  containsTerm,
+  DETAIL_LABEL_TERMS,
+  FILLER_TERMS,
+  FIRST_NAME_TERMS,
+  FULL_NAME_TERMS,
+  LAST_NAME_TERMS,
+  normalizeTerm,
+  TITLE_TERMS,
+} from './vocabulary';
+
+const LABELLED_LINE = /^([^:]{1,30}):/;
+const HEADER_DELIMITER = /[\t;|]|,(?=.*,)/;
+
+export function hasContent({ text }: SourceLine): boolean {
+  return /[\p{L}\d]/u.test(text);
+}
+
+function getLabelTerm(text: string): string {
+  return normalizeTerm(LABELLED_LINE.exec(text.trimStart())?.[1] ?? '');
+}
+
+/** Rewrites "First name: Ann" followed by "Last name: Lee" as one line. */
+function joinLabelledNames(lines: SourceLine[]): SourceLine[] {
+  const joinedLines: SourceLine[] = [];
+  for (const line of lines) {
+    const term = getLabelTerm(line.text);
+    const value = line.text.slice(line.text.indexOf(':') + 1);
+    const previousLine = joinedLines.at(-1);
+    if (LAST_NAME_TERMS.has(term) && previousLine) previousLine.text += ` ${value}`;
+    else joinedLines.push({ ...line, text: FIRST_NAME_TERMS.has(term) ? value : line.text });
+  }
+  return joinedLines;
+}
+
+function isHeaderWord(word: string): boolean {
+  return [FULL_NAME_TERMS, FIRST_NAME_TERMS, LAST_NAME_TERMS].some((terms) => terms.has(word)) || isContactLabel(word);
+}
+
+/** Recognizes a header in an unknown language: a row of words above a row that has contacts in the same columns. */
+function isHeaderRow(entry: RawEntry, nextEntry: RawEntry): boolean {
+  const delimiter = HEADER_DELIMITER.exec(entry.text)?.[0];
+  if (!delimiter || nextEntry.contacts.length === 0 || /\d/.test(entry.text)) return false;
+  const terms = entry.text.split(delimiter).map(normalizeTerm);
+  const isFilled = terms.every((term) => term !== '' && !containsTerm(term, FILLER_TERMS) && !FILLER_TERMS.has(term));
+  const contactColumnIndex = nextEntry.text.split(delimiter).findIndex((cell) => /@|\d{3}/.test(cell));
+  return isFilled && contactColumnIndex >= 0 && contactColumnIndex < terms.length;
+}
+
+function isHeading(entry: RawEntry, nextEntry: RawEntry | undefined, isFirstEntry: boolean): boolean {
+  if (entry.contacts.length > 0) return false;
+  const term = normalizeTerm(entry.text);
+  if (term.length > 1 && (isHeaderWord(term) || term.split(' ').every(isHeaderWord))) return true;
+  if (entry.text.startsWith('# ') || entry.text.startsWith('##') || /^sep=.?$/i.test(entry.text)) return true;
+  if (!nextEntry?.name) return false;
+  return (
+    entry.text.endsWith(':') || (isFirstEntry && (containsTerm(term, TITLE_TERMS) || isHeaderRow(entry, nextEntry)))
+  );
+}
+
+/** Reads text that has no column header: one or several people a line, or one person over several lines. */
+export function readFreeText(lines: SourceLine[], region: Region): ReadResult {
+  const ignoredLines: SourceLine[] = [];
+  const lineEntries = joinLabelledNames(lines.filter(hasContent)).flatMap((line) => {
+    if (!DETAIL_LABEL_TERMS.has(getLabelTerm(line.text)) || line.text.includes('@')) return readLine(line, region);
+    ignoredLines.push(line);
+    return [];
+  });
+
+  const entries: RawEntry[] = [];
+  lineEntries.forEach((entry, index) => {
+    const { text, lineNumber } = entry;
+    if (isHeading(entry, lineEntries[index + 1], entries.length === 0)) ignoredLines.push({ text, lineNumber });
+    else entries.push(entry);
+  });
+  return { entries: joinBlocks(entries), ignoredLines };
+}
