@@ -1,0 +1,56 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
+
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
+
+
+class EnvironmentSettings(BaseSettings):
+    # A validation error would otherwise print the secrets that were supplied.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class Settings(EnvironmentSettings):
+    """Each field is read from the environment variable of the same name, in upper case."""
+
+    database_url: PostgresDsn
+    database_pool_size: int = Field(default=10, ge=1)
+    secret_key: SecretStr
+    public_url: HttpUrl
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str
+
+    rate_limit_multiplier: int = Field(default=1, ge=1)
+    job_interval_seconds: float = Field(default=60, gt=0)
+
+    scenes_directory: Path = REPOSITORY_DIRECTORY / "scenes" / "dist"
+    guest_page_directory: Path = REPOSITORY_DIRECTORY / "guest-page" / "dist"
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_weak_secret_key(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_KEY_LENGTH
+            or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+        ):
+            raise ValueError(
+                f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                "generate one with `openssl rand -base64 48`"
+            )
+        return secret_key
+
+    def build_public_url(self, path: str) -> str:
+        """Return the absolute URL of `path`, which starts with a slash."""
+        return str(self.public_url).rstrip("/") + path
