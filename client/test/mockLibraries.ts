@@ -6,8 +6,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The mock lacks this hook. It is extended here because expo-router's testing library installs it again.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock').bottomSheetMock);

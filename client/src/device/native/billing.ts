@@ -10,6 +10,7 @@ interface StoreBillingModule {
   getPrice(productId: string): Promise<string | null>;
   purchase(productId: string): Promise<{ status: PurchaseResult['status']; receipt?: string }>;
   getReceipt(productId: string): Promise<string | null>;
+  /** iOS only: Play Billing needs no sync. */
   syncPurchases(): Promise<void>;
   finishPurchase(productId: string): Promise<void>;
 }
@@ -35,7 +36,7 @@ export const nativeBilling: Billing = {
 
   async restore() {
     let receipt = await storeBilling.getReceipt(PRODUCT_ID);
-    if (!receipt) {
+    if (!receipt && Platform.OS === 'ios') {
       // A sync asks for the Apple account's password, so it runs only when the device holds no receipt.
       await storeBilling.syncPurchases();
       receipt = await storeBilling.getReceipt(PRODUCT_ID);
