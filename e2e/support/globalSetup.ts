@@ -1,0 +1,84 @@
+import type { FullConfig } from '@playwright/test';
+import getPort from 'get-port';
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, openSync, readFileSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import sirv from 'sirv';
+import waitOn from 'wait-on';
+
+import { createScratchDatabase, dropScratchDatabase } from './database';
+import { REPOSITORY_DIRECTORY } from './paths';
+
+const SERVER_START_TIMEOUT_MS = 120_000;
+
+type Teardown = () => Promise<void>;
+
+/** Exports the dev entry for the web and serves it as a single-page app. */
+async function serveAppExport(runDirectory: string, teardowns: Teardown[]): Promise<string> {
+  const exportDirectory = path.join(runDirectory, 'app');
+  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', exportDirectory], {
+    cwd: path.join(REPOSITORY_DIRECTORY, 'client'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  const server = createServer(sirv(exportDirectory, { single: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  teardowns.push(async () => {
+    server.close();
+    rmSync(exportDirectory, { recursive: true });
+  });
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+async function startApiServer(databaseUrl: string, runDirectory: string, teardowns: Teardown[]): Promise<string> {
+  const port = await getPort();
+  const apiUrl = `http://127.0.0.1:${port}`;
+  const logPath = path.join(runDirectory, 'server.log');
+  const logFile = openSync(logPath, 'w');
+  const server = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev'], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: {
+      ...process.env,
+      PORT: String(port),
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: apiUrl,
+      RATE_LIMIT_MULTIPLIER: '1000',
+    },
+    stdio: ['ignore', logFile, logFile],
+  });
+  const exited = once(server, 'exit');
+  teardowns.push(async () => {
+    server.kill();
+    await exited;
+  });
+
+  const isListening = await Promise.race([
+    waitOn({ resources: [`tcp:127.0.0.1:${port}`], timeout: SERVER_START_TIMEOUT_MS }).then(() => true),
+    exited.then(() => false),
+  ]);
+  if (!isListening) throw new Error(`The server exited while starting:\n${readFileSync(logPath, 'utf8')}`);
+  return apiUrl;
+}
+
+/** Publishes the addresses to the workers as E2E_API_URL and E2E_APP_URL. A preset E2E_APP_URL skips the export. */
+export default async function setUpRun(config: FullConfig): Promise<Teardown> {
+  const runDirectory = config.projects[0].outputDir;
+  mkdirSync(runDirectory, { recursive: true });
+  const teardowns: Teardown[] = [];
+  const tearDownRun = async (): Promise<void> => {
+    for (const teardown of teardowns.reverse()) await teardown();
+  };
+
+  try {
+    const databaseUrl = await createScratchDatabase();
+    teardowns.push(dropScratchDatabase);
+    process.env.E2E_API_URL = await startApiServer(databaseUrl, runDirectory, teardowns);
+    process.env.E2E_APP_URL ??= await serveAppExport(runDirectory, teardowns);
+  } catch (error) {
+    await tearDownRun();
+    throw error;
+  }
+  return tearDownRun;
+}
