@@ -1,0 +1,50 @@
+import type { Schemas } from './api';
+import { getElement, getElements } from './dom';
+import { getStepperValue, setStepperValue } from './stepper';
+
+interface DishRow {
+  element: HTMLElement;
+  name: string;
+  checkbox: HTMLInputElement;
+  quantityInput: HTMLInputElement;
+}
+
+export function getDishRows(form: HTMLFormElement): DishRow[] {
+  return getElements('.dish', form).map((element) => ({
+    element,
+    name: getElement('.dish-name', element).textContent,
+    checkbox: getElement<HTMLInputElement>('[type=checkbox]', element),
+    quantityInput: getElement<HTMLInputElement>('[type=number]', element),
+  }));
+}
+
+export function getSelectedClaims(rows: DishRow[]): Schemas['ClaimsRequest']['claims'] {
+  return rows
+    .filter(({ checkbox }) => checkbox.checked)
+    .map(({ checkbox, quantityInput }) => ({ dishId: checkbox.value, quantity: getStepperValue(quantityInput) }));
+}
+
+/** Lowers each row to what is still available, and returns a sentence for each selection that this changed. */
+export function applyAvailability(rows: DishRow[], dishes: Schemas['DishAvailability'][]): string[] {
+  const sentences: string[] = [];
+
+  for (const { element, name, checkbox, quantityInput } of rows) {
+    const available = dishes.find(({ id }) => id === checkbox.value)?.availableQuantity;
+    const selected = checkbox.checked ? getStepperValue(quantityInput) : 0;
+
+    if (available === undefined) {
+      element.remove();
+      if (selected > 0) sentences.push(`${name} is no longer on the list.`);
+      continue;
+    }
+    if (selected > available) {
+      sentences.push(available === 0 ? `Someone else just took ${name}.` : `${name} only needs ${available} more now.`);
+    }
+    checkbox.disabled = available === 0;
+    checkbox.checked &&= available > 0;
+    quantityInput.max = String(Math.max(available, 1));
+    setStepperValue(quantityInput, selected);
+    getElement('.dish-needed', element).textContent = `${available} more needed`;
+  }
+  return sentences;
+}

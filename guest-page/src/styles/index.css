@@ -1,0 +1,17 @@
+@import '@fontsource/fraunces/500.css';
+@import '@fontsource/fraunces/500-italic.css';
+@import '@fontsource/dm-sans/400.css';
+@import '@fontsource/dm-sans/700.css';
+@import './tokens.css';
+@import './base.css';
+@import './icons.css';
+@import './controls.css';
+@import './layout.css';
+@import './card.css';
+@import './invitation.css';
+@import './reply-form.css';
+@import './confirmation.css';
+@import './attendees.css';
+@import './thank-you.css';
+@import './plain.css';
+@import './motion.css';

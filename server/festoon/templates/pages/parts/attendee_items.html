@@ -1,0 +1,2 @@
+{% from "pages/parts/attendees.html" import render_attendee_items %}
+{{ render_attendee_items(attendees) }}
