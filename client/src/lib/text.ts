@@ -19,3 +19,8 @@ export function getInitials(name: string): string {
   if (letters.length === 0) return '?';
   return (letters.length === 1 ? letters : [letters[0], letters.at(-1)]).join('').toUpperCase();
 }
+
+/** Formats "a", "a and b" or "a, b and c". */
+export function joinWords(words: readonly string[]): string {
+  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}

@@ -5,6 +5,7 @@ import type { EventDetail, EventFields, EventMetadata, EventSummary, Guest } fro
 import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
 import { getGuestChanges } from '@/lib/sync/guestChanges';
 import type { GuestsContent } from '@/lib/sync/rules';
+import { draftStepStore } from '@/store/draftSteps';
 import { createDraft, eventStore, getEventFields, keepDraft } from '@/store/events';
 import { editGuests, getGuests, guestsStore } from '@/store/guests';
 import { addSyncNotice } from '@/store/syncNotices';
@@ -110,6 +111,7 @@ function removeEvent(eventId: string): void {
   }
   eventStore.deleteRecord(eventId);
   guestsStore.deleteRecord(eventId);
+  draftStepStore.deleteRecord(eventId);
   queryClient.removeQueries({ queryKey: queryKeys.replies(eventId) });
   queryClient.removeQueries({ queryKey: queryKeys.thankYou(eventId) });
 }

@@ -26,10 +26,7 @@ export const eventRules: DocumentRules<EventFields, EventMetadata> = {
 export const guestsRules: DocumentRules<GuestsContent, null> = {
   mergeVersions(input) {
     const { content, conflicts } = mergeContent(input);
-    // A guest on the server may already have a link, so only local additions can be merged away.
-    const remoteIds = new Set(input.remote.guests.map(({ id }) => id));
-    const { guests } = mergeDuplicateGuests(content.guests, { isProtected: ({ id }) => remoteIds.has(id) });
-    return { content: { guests }, conflicts };
+    return { content: { guests: mergeAddedDuplicates(content.guests, input.remote.guests) }, conflicts };
   },
   shouldHoldEdits: () => false,
 };
@@ -41,3 +38,16 @@ export const listRules: DocumentRules<ListContent, null> = {
   },
   shouldHoldEdits: () => false,
 };
+
+/**
+ * Merges local additions into the guests that they duplicate. A guest on the server may already have a link, so it
+ * keeps its row and its contact details; a guest who joined by the group link is never merged automatically.
+ */
+function mergeAddedDuplicates(guests: Guest[], remoteGuests: Guest[]): Guest[] {
+  const remoteIds = new Set(remoteGuests.map(({ id }) => id));
+  const invitedGuests = guests.filter(({ source }) => source !== 'group');
+  const result = mergeDuplicateGuests(invitedGuests, { isProtected: ({ id }) => remoteIds.has(id) });
+  const keptById = new Map(result.merges.map(({ kept }) => [kept.id, kept]));
+  const duplicateIds = new Set(result.merges.map(({ duplicate }) => duplicate.id));
+  return guests.filter(({ id }) => !duplicateIds.has(id)).map((guest) => keptById.get(guest.id) ?? guest);
+}
