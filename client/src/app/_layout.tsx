@@ -13,7 +13,12 @@ export default function RootLayout(): ReactElement {
   return (
     <AppDataProvider>
       <AppShell>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          {/* Not `presentation: 'modal'`: on iOS a native modal covers the root's sheets and toast. */}
+          <Stack.Screen name="(auth)" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="unlock" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
       </AppShell>
     </AppDataProvider>
   );

@@ -17,4 +17,6 @@ export const limits = {
   freeEventCount: 1,
   photoCount: 6,
   passwordMinLength: 8,
+  passwordMaxLength: 128,
+  magicCodeLength: 6,
 } as const;

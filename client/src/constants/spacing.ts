@@ -22,6 +22,7 @@ export const sizes = {
   avatarMedium: 40,
   avatarSmall: 32,
   border: 1,
+  panelMaxWidth: 420,
   formMaxWidth: 560,
   gridMaxWidth: 1120,
   tabletMinWidth: 700,

@@ -15,6 +15,7 @@ export const fonts = {
 export const textStyles = {
   scoreboard: { fontFamily: fonts.headingHeavy, fontSize: 216, lineHeight: 224, letterSpacing: -6 },
   headcount: { fontFamily: fonts.headingHeavy, fontSize: 80, lineHeight: 84, letterSpacing: -2 },
+  wordmark: { fontFamily: fonts.heading, fontSize: 40, lineHeight: 48, letterSpacing: -0.6 },
   display: { fontFamily: fonts.heading, fontSize: 32, lineHeight: 38, letterSpacing: -0.48 },
   title: { fontFamily: fonts.heading, fontSize: 24, lineHeight: 30, letterSpacing: -0.36 },
   heading: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 24, letterSpacing: -0.27 },

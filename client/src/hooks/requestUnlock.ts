@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 
+import type { UnlockReason } from '@/lib/unlockMessages';
 import { createScreenRequestStore } from '@/store/screenRequest';
-
-export type UnlockReason =
-  /** `guestCount` is the size that the list would have. `canChoose` offers "Choose 3 to keep". */
-  { kind: 'guests'; guestCount: number; canChoose?: boolean } | { kind: 'events' | 'photos' | 'general' };
 
 export type UnlockResult = 'unlocked' | 'choose' | 'dismissed';
 

@@ -13,6 +13,7 @@ export interface TextProps extends NativeTextProps {
 const FONT_SCALE_CAP_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   scoreboard: fontScaleCaps.fixed,
   headcount: fontScaleCaps.fixed,
+  wordmark: fontScaleCaps.fixed,
   display: fontScaleCaps.compact,
   invitationDisplay: fontScaleCaps.compact,
   title: fontScaleCaps.heading,

@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSignInRequestSettlement } from '@/hooks/useAuthFlow';
+
+export default function AuthFlowLayout(): ReactElement {
+  useSignInRequestSettlement();
+  return <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />;
+}

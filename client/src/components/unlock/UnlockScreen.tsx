@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FittedCardFan } from '@/components/invitation/FittedCardFan';
+import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { Button } from '@/components/ui/Button';
+import { Confetti } from '@/components/ui/Confetti';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/spacing';
+import { goBack } from '@/hooks/navigation';
+import { useAccount } from '@/hooks/useAccount';
+import { useUnlockRequest } from '@/hooks/useUnlockScreen';
+import { getOccasion } from '@/lib/catalog';
+import { describeUnlockReason } from '@/lib/unlockMessages';
+
+import { PurchaseControls } from './PurchaseControls';
+import { UnlockBenefits } from './UnlockBenefits';
+
+const MIN_FAN_HEIGHT = 140;
+const UNLOCKED_TEXT = {
+  title: 'Everything’s unlocked',
+  message: 'It’s yours for good, on every device where you sign in. Thank you!',
+};
+
+export function UnlockScreen(): ReactElement {
+  const { reason, chooseGuests } = useUnlockRequest();
+  const isUnlocked = useAccount()?.unlocked ?? false;
+  const { title, message } = isUnlocked ? UNLOCKED_TEXT : describeUnlockReason(reason);
+  const canChoose = reason.kind === 'guests' && reason.canChoose;
+
+  return (
+    <>
+      <Screen
+        background={<OccasionWash occasion={getOccasion('barbecue')} variant="header" />}
+        header={<Header leading="close" buttonVariant="wash" />}
+        footer={
+          isUnlocked ? (
+            <Button label="Continue" onPress={goBack} />
+          ) : (
+            <PurchaseControls onChooseGuests={canChoose ? chooseGuests : undefined} />
+          )
+        }
+        contentStyle={styles.content}
+      >
+        <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />
+        <View aria-live="polite" style={styles.texts}>
+          <Text role="heading" variant="display" align="center">
+            {title}
+          </Text>
+          <Text color="textOnWash" align="center">
+            {message}
+          </Text>
+        </View>
+        <UnlockBenefits isUnlocked={isUnlocked} />
+      </Screen>
+      {isUnlocked && <Confetti />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, gap: spacing.screen },
+  texts: { alignSelf: 'center', maxWidth: 340, gap: spacing.sm },
+});
