@@ -86,13 +86,11 @@
 }
 
 .card-toggle {
-  --icon-size: 12px;
-
   position: absolute;
   right: 4px;
   bottom: 4px;
   display: none;
-  border: 8px solid transparent;
+  border: 9px solid transparent;
   background: rgb(18 17 16 / 85%) padding-box;
   color: var(--cream);
   outline-offset: -6px;
@@ -102,7 +100,16 @@
   display: grid;
 }
 
-.card[data-scene-state='playing'] .icon-play,
-.card[data-scene-state='paused'] .icon-pause {
-  display: none;
+/* Solid shapes, because outlined icons blur at this size. */
+.card-toggle::before {
+  width: 8px;
+  height: 10px;
+  border-inline: 3px solid;
+  content: '';
+}
+
+.card[data-scene-state='paused'] .card-toggle::before {
+  background: currentColor;
+  clip-path: polygon(0 0, 100% 50%, 0 100%);
+  translate: 1px;
 }

@@ -63,16 +63,8 @@
   --icon: url('lucide-static/icons/minus.svg');
 }
 
-.icon-pause {
-  --icon: url('lucide-static/icons/pause.svg');
-}
-
 .icon-pen-line {
   --icon: url('lucide-static/icons/pen-line.svg');
-}
-
-.icon-play {
-  --icon: url('lucide-static/icons/play.svg');
 }
 
 .icon-plus {

@@ -1,6 +1,6 @@
 /* A light page. The wash colours serve as ink: the catalog guarantees their contrast with cream. */
 .theme-light {
-  --text: var(--wash-top);
+  --text: var(--wash-bottom);
   --text-secondary: var(--wash-middle);
   --tint: color-mix(in srgb, var(--palette-0) 30%, var(--print));
 
@@ -18,7 +18,7 @@
 
 .letter .heading,
 .letter-signature {
-  color: var(--wash-bottom);
+  color: var(--wash-top);
 }
 
 .letter-signature {

@@ -29,7 +29,7 @@ JOIN_LIMIT = RateLimit("join", 200, WINDOW)
 MATCH_ADDRESS_LIMIT = RateLimit("match-address", 40, WINDOW)
 MATCH_LINK_LIMIT = RateLimit("match-link", 200, WINDOW)
 
-WRITE_ERRORS = document_errors(400, 409, 410, 422, 429)
+WRITE_ERRORS = document_errors(409, 410, 429)
 
 
 @router.post("/g/{token}/opened", status_code=204, responses=document_errors(410))

@@ -133,7 +133,7 @@ async def get_calendar_file(
 @router.get(
     "/g/{token}/photos/{photo_id}",
     response_class=Response,
-    responses={200: {"content": {"image/jpeg": {}}}, **document_errors(404, 410, 422)},
+    responses={200: {"content": {"image/jpeg": {}}}, **document_errors(404, 410)},
 )
 async def get_guest_photo(token: str, photo_id: UUID, connection: ReadConnectionDep) -> Response:
     view = await queries.load_guest_view(connection, token)

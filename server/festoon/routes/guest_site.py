@@ -2,7 +2,6 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from festoon.config import Settings
-from festoon.routes import guest_actions, guest_pages
 from festoon.routes.assets import HashedAssets
 
 # Higher levels cost a page view much more time than they save bytes.
@@ -10,9 +9,7 @@ GZIP_LEVEL = 3
 
 
 def add_guest_site(app: FastAPI, settings: Settings) -> None:
-    """Add the routes and static files that guests use."""
-    app.include_router(guest_pages.router)
-    app.include_router(guest_actions.router)
+    """Serve the guest page's static files, and compress every other response."""
     # The directory may be absent, as when the OpenAPI file is generated before the first build.
     assets = HashedAssets(directory=settings.guest_page_directory / "assets", check_dir=False)
     app.mount("/assets", assets)

@@ -91,6 +91,8 @@ async def join_event(session: AsyncSession, group_token: str, request: JoinReque
     )
     session.add(guest_token)
     await mark_event_sent(session, event)
-    await notify_change(session, event.owner_id, ChangeSubject.GUESTS, event.id)
+    await notify_change(
+        session, event.owner_id, ChangeSubject.GUESTS, event.id, event.guests_revision
+    )
     await notify_change(session, event.owner_id, ChangeSubject.REPLIES, event.id)
     return guest_token.token

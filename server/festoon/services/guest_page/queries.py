@@ -75,7 +75,7 @@ def select_dishes() -> ScalarSelect[Any]:
                 Dish.id, Dish.name, Dish.quantity_needed, claims, order_by=[Dish.position]
             )
         )
-        .where(Dish.event_id == Event.id, Event.potluck)
+        .where(Dish.event_id == Event.id, Event.potluck, func.trim(Dish.name) != "")
         .correlate_except(Dish)
         .scalar_subquery()
     )

@@ -40,7 +40,7 @@
         {% endif %}
         {% endblock %}
       </div>
-      <button class="icon-button card-toggle" type="button" aria-label="Pause animation"><span class="icon icon-pause"></span><span class="icon icon-play"></span></button>
+      <button class="icon-button card-toggle" type="button" aria-label="Pause animation"></button>
     </div>
     {% block badge %}{% endblock %}
   </div>
