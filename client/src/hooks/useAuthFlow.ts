@@ -47,12 +47,12 @@ interface MagicLinkSender {
 }
 
 /** Mails a sign-in link, then opens the screen that takes its code. */
-export function useMagicLinkSender(): MagicLinkSender {
+export function useMagicLinkSender(navigationMethod: 'navigate' | 'replace' = 'navigate'): MagicLinkSender {
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (request: MagicLinkRequest) => {
       await sendMagicLink(request.email);
       useAuthFlowStore.setState(request);
-      router.navigate('/magic-link');
+      router[navigationMethod]('/magic-link');
     },
   });
   return { requestMagicLink: mutate, isSending: isPending, error: error ? getErrorMessage(error) : undefined };

@@ -25,7 +25,7 @@ export function useMagicLinkForm(email: string, linkCode: string): MagicLinkForm
   const form = useForm({
     initialValues: { code: parseMagicCode(linkCode) },
     validators: { code: getMagicCodeError },
-    fieldNameByErrorCode: { invalid_code: 'code' },
+    fieldNameByErrorCode: { invalid_code: 'code', code_expired: 'code' },
     onSubmit: async ({ code }) => {
       await redeemMagicCode(email, code);
       if (useAuthFlowStore.getState().isResettingPassword) router.replace('/new-password');

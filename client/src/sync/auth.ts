@@ -1,4 +1,5 @@
 import { callApi } from '@/api/client';
+import { queryClient, queryKeys } from '@/api/queryClient';
 import { normalizeEmail } from '@/lib/guests/email';
 import { useAuthFlowStore } from '@/store/authFlow';
 
@@ -8,6 +9,8 @@ interface Credentials {
   email: string;
   password: string;
 }
+
+const LOGOUT_TIMEOUT_MS = 3000;
 
 /** An address that is not valid stays as typed, so that the server reports why. */
 function cleanEmail(email: string): string {
@@ -35,10 +38,12 @@ export async function redeemMagicCode(email: string, code: string): Promise<void
 }
 
 export async function changePassword(body: { currentPassword?: string; newPassword: string }): Promise<void> {
-  await callApi((api) => api.PUT('/me/password', { body }));
+  queryClient.setQueryData(queryKeys.account, await callApi((api) => api.PUT('/me/password', { body })));
 }
 
-const LOGOUT_TIMEOUT_MS = 3000;
+export async function resendVerificationMail(): Promise<void> {
+  await callApi((api) => api.POST('/me/verification-mail'));
+}
 
 export async function signOut(): Promise<void> {
   // Signing out must work offline too. A session that could not be revoked expires on the server.

@@ -22,6 +22,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
 import { Toast } from '@/components/ui/Toast';
 import { colors } from '@/constants/colors';
+import { useUnfinishedPurchase } from '@/hooks/useUnfinishedPurchase';
 import { useNetworkStore } from '@/store/network';
 
 const FONT_SOURCES = {
@@ -40,6 +41,7 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 
 /** The UI providers and the overlays that exist once. Hides the splash screen when the fonts have loaded. */
 export function AppShell({ children }: PropsWithChildren): ReactElement | null {
+  useUnfinishedPurchase();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isOffline = useNetworkStore((state) => state.isOffline);
   // The system font is better than an app that does not start.

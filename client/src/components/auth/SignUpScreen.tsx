@@ -21,7 +21,6 @@ export function SignUpScreen(): ReactElement {
   const form = useForm({
     initialValues: { email: getInitialEmail(), password: '' },
     validators: { email: getEmailError, password: getNewPasswordError },
-    fieldNameByErrorCode: { email_taken: 'email' },
     onSubmit: (credentials) => signUp(credentials).then(closeAuthFlow),
   });
 
