@@ -1,27 +1,37 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 
 from festoon import limits
 from festoon.config import Settings
-from festoon.context import AppContext
-from festoon.db.engine import create_database_engine, create_session_factory
+from festoon.context import create_app_context
 from festoon.middleware.error_handlers import add_error_handlers
 from festoon.middleware.requests import RequestMiddleware
+from festoon.routes.api import api_router
 from festoon.routes.guest_site import add_guest_site
-from festoon.services.rate_limits import RateLimiter
+from festoon.services.purchases import ReceiptVerifier
 
 
-def create_app(settings: Settings) -> FastAPI:
-    engine = create_database_engine(
-        str(settings.database_url), pool_size=settings.database_pool_size
+def create_app(settings: Settings, receipt_verifier: ReceiptVerifier) -> FastAPI:
+    context = create_app_context(settings, receipt_verifier)
+
+    @asynccontextmanager
+    async def run_worker(_app: FastAPI) -> AsyncIterator[None]:
+        async with context.change_listener.run_in_background():
+            yield
+        await context.engine.dispose()
+        await context.rate_limiter.engine.dispose()
+
+    app = FastAPI(
+        lifespan=run_worker,
+        max_body_size=limits.MAX_JSON_BODY_BYTES,
+        # Also turns off /docs, which loads scripts from third-party hosts.
+        openapi_url=None,
     )
-    counter_engine = create_database_engine(
-        str(settings.database_url), pool_size=4, autocommit=True
-    )
-    app = FastAPI(title="Festoon", max_body_size=limits.MAX_JSON_BODY_BYTES, openapi_url=None)
-    app.state.context = AppContext(
-        settings, engine, create_session_factory(engine), RateLimiter(counter_engine, settings)
-    )
+    app.state.context = context
     app.add_middleware(RequestMiddleware)
     add_error_handlers(app)
+    app.include_router(api_router)
     add_guest_site(app, settings)
     return app

@@ -3,8 +3,12 @@ from dataclasses import dataclass
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from festoon.config import Settings
-from festoon.db.engine import SessionFactory
+from festoon.db.engine import SessionFactory, create_database_engine, create_session_factory
+from festoon.services.live import ChangeListener
+from festoon.services.purchases import ReceiptVerifier
 from festoon.services.rate_limits import RateLimiter
+
+RATE_LIMIT_POOL_SIZE = 4
 
 
 @dataclass(frozen=True)
@@ -15,3 +19,21 @@ class AppContext:
     engine: AsyncEngine
     session_factory: SessionFactory
     rate_limiter: RateLimiter
+    change_listener: ChangeListener
+    verify_receipt: ReceiptVerifier
+
+
+def create_app_context(settings: Settings, receipt_verifier: ReceiptVerifier) -> AppContext:
+    database_url = str(settings.database_url)
+    engine = create_database_engine(database_url, pool_size=settings.database_pool_size)
+    counter_engine = create_database_engine(
+        database_url, pool_size=RATE_LIMIT_POOL_SIZE, autocommit=True
+    )
+    return AppContext(
+        settings=settings,
+        engine=engine,
+        session_factory=create_session_factory(engine),
+        rate_limiter=RateLimiter(counter_engine, settings),
+        change_listener=ChangeListener(database_url),
+        verify_receipt=receipt_verifier,
+    )

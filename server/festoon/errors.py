@@ -34,6 +34,16 @@ class PlanLimitError(ApiError):
     status_code = 402
 
 
+class WrongPasswordError(ApiError):
+    """Not a 401, which would make the app discard a session that is still valid."""
+
+    status_code = 403
+    code = "wrong_password"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, fields={"currentPassword": message})
+
+
 class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"

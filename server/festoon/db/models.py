@@ -52,6 +52,14 @@ class User(Base):
     def unlocked(self) -> bool:
         return self.unlock_purchased_at is not None
 
+    @property
+    def email_verified(self) -> bool:
+        return self.email_verified_at is not None
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
 
 class UserSession(Base):
     __tablename__ = "user_sessions"

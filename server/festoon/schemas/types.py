@@ -1,8 +1,10 @@
 """Field types shared by every request. Their messages are shown beside the field."""
 
 import re
+from collections.abc import Sequence
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Protocol
+from uuid import UUID
 from zoneinfo import available_timezones
 
 from email_validator import EmailNotValidError, validate_email
@@ -25,6 +27,17 @@ TIME_ZONE_NAMES = frozenset(available_timezones())
 MIN_YEAR = 1970
 MAX_YEAR = 2200
 MAX_REVISION = 2**31 - 1
+
+
+class Identified(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+
+def reject_repeated_ids(items: Sequence[Identified]) -> Sequence[Identified]:
+    if len({item.id for item in items}) < len(items):
+        raise ValueError("The same item is in this list twice.")
+    return items
 
 
 def reject_unstorable_characters(value: object) -> object:
@@ -76,6 +89,7 @@ def format_instant(value: datetime) -> str:
 
 # Listed after the length constraint, so that the constraint stays in the JSON schema.
 STORABLE = BeforeValidator(reject_unstorable_characters)
+UNIQUE_IDS = AfterValidator(reject_repeated_ids)
 
 Text = Annotated[str, STORABLE]
 Title = Annotated[str, Field(max_length=limits.MAX_TITLE_LENGTH), STORABLE]

@@ -90,7 +90,7 @@ async def check_dishes_available(
         .order_by(Dish.id)
         .with_for_update(key_share=True)
     )
-    needed_quantities = {dish_id: quantity for dish_id, quantity in locked_dishes}
+    needed_quantities = dict(locked_dishes.all())
     if not event.potluck or len(needed_quantities) < len(quantities):
         raise ConflictError("That dish is no longer on the list.", code="dish_removed")
 
@@ -104,7 +104,7 @@ async def check_dishes_available(
         )
         .group_by(DishClaim.dish_id)
     )
-    claimed_quantities = {dish_id: quantity for dish_id, quantity in claimed_by_others}
+    claimed_quantities = dict(claimed_by_others.all())
     covered_dishes = {
         str(dish_id): AlreadyCoveredError.message
         for dish_id, quantity in quantities.items()

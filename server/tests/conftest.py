@@ -1,0 +1,97 @@
+"""Tests run against a scratch PostgreSQL database that the migrations build, with real commits.
+
+DATABASE_URL names the server; its own database is never touched.
+"""
+
+import os
+import secrets
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import delete, make_url
+
+from dev.app import create_dev_settings
+from dev.database import DEFAULT_DATABASE_URL, drop_database, prepare_database
+from dev.receipts import verify_dev_receipt
+from festoon.app import create_app
+from festoon.db.models import MagicCode, RateLimitCounter, User
+from festoon.services.passwords import password_context
+from tests.fixtures.database import Database
+from tests.fixtures.host import sign_up
+from tests.fixtures.inbox import FailingInbox
+
+MIN_BCRYPT_ROUNDS = 4
+ONE_DAY_SECONDS = 86_400
+
+password_context.update(bcrypt_sha256__rounds=MIN_BCRYPT_ROUNDS)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = server_url.set(database=f"festoon_test_{secrets.token_hex(4)}")
+    scratch_url = url.render_as_string(hide_password=False)
+    try:
+        prepare_database(scratch_url)
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
+    yield scratch_url
+    drop_database(scratch_url)
+
+
+@pytest.fixture(scope="session")
+def running_inbox():
+    inbox = FailingInbox()
+    with inbox.run():
+        yield inbox
+
+
+@pytest.fixture
+def inbox(running_inbox):
+    running_inbox.reset()
+    return running_inbox
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, running_inbox):
+    return create_dev_settings(
+        running_inbox,
+        database_url=database_url,
+        public_url="https://festoon.example.com",
+        rate_limit_multiplier=1,
+        # Tests call the scheduled jobs themselves.
+        job_interval_seconds=ONE_DAY_SECONDS,
+    )
+
+
+@pytest.fixture(scope="session")
+def running_client(settings):
+    with TestClient(create_app(settings, verify_dev_receipt)) as client:
+        yield client
+
+
+@pytest.fixture
+def database(running_client):
+    database = Database(running_client)
+    for model in (User, MagicCode, RateLimitCounter):
+        database.execute(delete(model))
+    return database
+
+
+@pytest.fixture
+def client(running_client, database, inbox):
+    """A client with no session, on an empty database."""
+    return running_client
+
+
+@pytest.fixture
+def host(client):
+    """A signed-in host who has bought Unlock All."""
+    host = sign_up(client, "priya@example.com")
+    host.unlock()
+    return host
+
+
+@pytest.fixture
+def free_host(client):
+    return sign_up(client, "sam@example.com")
