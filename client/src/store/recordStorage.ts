@@ -7,9 +7,8 @@ const SIGNED_OUT_OWNER = 'local';
 
 export type Collections = Record<string, Record<string, unknown>>;
 
-export const useStorageStore = create(() => ({ hasWriteFailed: false }));
+export const useStorageStore = create(() => ({ ownerPrefix: getOwnerPrefix(null), hasWriteFailed: false }));
 
-let ownerPrefix = getOwnerPrefix(null);
 /** The newest unwritten value per key; null deletes the key. */
 const queuedWrites = new Map<string, unknown>();
 let activeWrite: Promise<void> = Promise.resolve();
@@ -23,7 +22,7 @@ export async function openOwnerStorage(accountId: string | null): Promise<Collec
     const [collection = '', ...idParts] = key.slice(prefix.length).split('/');
     if (json !== null) (collections[collection] ??= {})[idParts.join('/')] = JSON.parse(json);
   }
-  ownerPrefix = prefix;
+  useStorageStore.setState({ ownerPrefix: prefix });
   return collections;
 }
 
@@ -47,7 +46,7 @@ export async function deleteOwnerRecords(accountId: string): Promise<void> {
 }
 
 export function queueWrite(collection: string, id: string, value: unknown): void {
-  queuedWrites.set(`${ownerPrefix}${collection}/${id}`, value);
+  queuedWrites.set(`${useStorageStore.getState().ownerPrefix}${collection}/${id}`, value);
   void flushWrites();
 }
 

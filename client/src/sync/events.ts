@@ -1,7 +1,7 @@
 import { callApi } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
-import type { EventDetail, EventFields, EventMetadata, EventSummary, Guest } from '@/api/types';
+import type { EventDetail, EventFields, EventMetadata, EventSummary, Schemas } from '@/api/types';
 import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
 import { getGuestChanges } from '@/lib/sync/guestChanges';
 import type { GuestsContent } from '@/lib/sync/rules';
@@ -14,28 +14,21 @@ import type { DocumentEndpoint } from './documentEndpoint';
 import { receiveVersions, removeUnlistedDocuments } from './receiveVersions';
 import { uploadDocument } from './uploadDocument';
 
-interface GuestsBody {
-  revision: number;
-  guests: Guest[];
-}
-
-const getEventPath = (eventId: string): { event_id: string } => ({ event_id: eventId });
+type GuestsBody = Schemas['EventGuests'];
 
 const eventEndpoint: DocumentEndpoint<EventFields, EventMetadata> = {
   store: eventStore,
   async uploadContent(id, content, base) {
     const body = { ...content, baseRevision: base.revision };
     return toEventVersion(
-      await callApi((api) => api.PUT('/events/{event_id}', { params: { path: getEventPath(id) }, body })),
+      await callApi((api) => api.PUT('/events/{eventId}', { params: { path: { eventId: id } }, body })),
     );
   },
   parseCurrent: (current) => toEventVersion(current as EventSummary),
   handleGone: removeEvent,
   deletion: {
     uploadDeletion: (id, baseRevision) =>
-      callApi((api) =>
-        api.DELETE('/events/{event_id}', { params: { path: getEventPath(id), query: { baseRevision } } }),
-      ),
+      callApi((api) => api.DELETE('/events/{eventId}', { params: { path: { eventId: id }, query: { baseRevision } } })),
     handleRestored: (id) =>
       addSyncNotice({
         kind: 'deletionRefused',
@@ -51,7 +44,7 @@ const guestsEndpoint: DocumentEndpoint<GuestsContent, null> = {
   async uploadContent(id, content, base) {
     const body = { ...getGuestChanges(base.content.guests, content.guests), baseRevision: base.revision };
     return toGuestsVersion(
-      await callApi((api) => api.POST('/events/{event_id}/guests', { params: { path: getEventPath(id) }, body })),
+      await callApi((api) => api.POST('/events/{eventId}/guests', { params: { path: { eventId: id } }, body })),
     );
   },
   parseCurrent: (current) => toGuestsVersion(current as GuestsBody),
@@ -82,7 +75,7 @@ export async function downloadEvents(): Promise<void> {
 
 export async function downloadEvent(eventId: string): Promise<void> {
   try {
-    receiveEvent(await callApi((api) => api.GET('/events/{event_id}', { params: { path: getEventPath(eventId) } })));
+    receiveEvent(await callApi((api) => api.GET('/events/{eventId}', { params: { path: { eventId } } })));
   } catch (error) {
     if (!(error instanceof ApiError && error.status === 410)) throw error;
     removeEvent(eventId);
@@ -146,8 +139,8 @@ function toEventVersion(summary: EventSummary): ServerVersion<EventFields, Event
     designId,
     title,
     hostName,
-    startAt: normalizeInstant(startAt),
-    endAt: normalizeInstant(endAt),
+    startAt,
+    endAt,
     timezone,
     place,
     message,
@@ -162,9 +155,4 @@ function toEventVersion(summary: EventSummary): ServerVersion<EventFields, Event
 
 function toGuestsVersion({ revision, guests }: GuestsBody): ServerVersion<GuestsContent, null> {
   return { revision, content: { guests }, metadata: null };
-}
-
-/** The merge compares instants as strings, and the server omits the milliseconds that `toISOString` writes. */
-function normalizeInstant(instant: string | null): string | null {
-  return instant === null ? null : new Date(instant).toISOString();
 }

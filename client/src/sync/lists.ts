@@ -20,7 +20,7 @@ const listEndpoint: DocumentEndpoint<ListContent, null> = {
   handleGone: removeList,
   deletion: {
     uploadDeletion: (id, baseRevision) =>
-      callApi((api) => api.DELETE('/lists/{list_id}', { params: { path: { list_id: id }, query: { baseRevision } } })),
+      callApi((api) => api.DELETE('/lists/{listId}', { params: { path: { listId: id }, query: { baseRevision } } })),
     handleRestored: (id) =>
       addSyncNotice({ kind: 'deletionRefused', subject: 'list', documentId: id, name: getList(id)?.name ?? '' }),
   },
@@ -44,7 +44,7 @@ export async function downloadLists(): Promise<void> {
 
 export async function downloadList(listId: string): Promise<void> {
   try {
-    const list = await callApi((api) => api.GET('/lists/{list_id}', { params: { path: { list_id: listId } } }));
+    const list = await callApi((api) => api.GET('/lists/{listId}', { params: { path: { listId } } }));
     receiveVersions(listEndpoint, { [listId]: toListVersion(list) });
   } catch (error) {
     if (!(error instanceof ApiError && error.status === 410)) throw error;

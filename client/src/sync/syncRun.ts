@@ -8,6 +8,7 @@ import { useSessionStore } from '@/store/session';
 
 import { downloadEvent, downloadEvents, uploadEvent } from './events';
 import { downloadList, downloadLists, uploadList } from './lists';
+import { uploadSentRecords } from './sentRecords';
 import { runInSyncQueue } from './syncQueue';
 
 export const documentStores = [eventStore, guestsStore, listStore] as const;
@@ -41,6 +42,7 @@ export async function runSync({ isFull, eventIds, listIds }: DownloadScope): Pro
         () =>
           uploadList(id),
     ),
+    uploadSentRecords,
   ];
   const downloads: SyncStep[] = [
     ...(isFull ? [downloadEvents, downloadLists] : []),

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/api/client';
+import { queryKeys } from '@/api/queryClient';
+import type { Replies } from '@/api/types';
+import { useIsSignedIn } from '@/store/session';
+
+import { useEventMetadata } from './useEvent';
+
+/** An event's replies: cached on the device, and refetched on a live notice. Idle until the server has the event. */
+export function useReplies(eventId: string): UseQueryResult<Replies> {
+  const isSignedIn = useIsSignedIn();
+  const isOnServer = useEventMetadata(eventId, (metadata) => metadata !== null);
+  return useQuery({
+    queryKey: queryKeys.replies(eventId),
+    queryFn: () => callApi((api) => api.GET('/events/{eventId}/replies', { params: { path: { eventId } } })),
+    enabled: isSignedIn && isOnServer,
+  });
+}
