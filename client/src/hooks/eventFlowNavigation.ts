@@ -2,10 +2,6 @@ import { router } from 'expo-router';
 
 import { getEventFields } from '@/store/events';
 
-export function openPreview(eventId: string): void {
-  router.push(`/event/${eventId}/preview`);
-}
-
 /** Opens the designs of the event's occasion, to change its design. */
 export function openDesignPicker(eventId: string): void {
   const occasionId = getEventFields(eventId)?.occasionId;

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardArtwork } from '@/components/invitation/CardArtwork';
-import { CARD_ASPECT_RATIO } from '@/components/invitation/cardGeometry';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { shadows } from '@/constants/colors';
 import { getDesign, getOccasion, getSuggestedTitle } from '@/lib/catalog';
 
-import { CARD_ASPECT_RATIO } from './cardGeometry';
 import { InvitationCard } from './InvitationCard';
 
 interface CardFanProps {

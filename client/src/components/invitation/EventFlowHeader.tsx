@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { Pressable } from '@/components/ui/Pressable';
 import { sizes, spacing } from '@/constants/spacing';
-import { openPreview } from '@/hooks/eventFlowNavigation';
+import { openEventScreen } from '@/hooks/eventNavigation';
 import { useEventSelector } from '@/hooks/useEvent';
-import { getDesign, getOccasion } from '@/lib/catalog';
+import { getDesign } from '@/lib/catalog';
+import { getEventTitle } from '@/lib/events/eventText';
 
 import { DesignThumbnail } from './DesignThumbnail';
 import { FlowProgress, type FlowStep } from './FlowProgress';
@@ -22,13 +23,10 @@ interface EventFlowHeaderProps {
 }
 
 export function EventFlowHeader({ eventId, step, title, trailing, onBack }: EventFlowHeaderProps): ReactElement {
-  const heading = useEventSelector(
-    eventId,
-    (fields) => title ?? (fields.title.trim() || getOccasion(fields.occasionId).name),
-  );
+  const heading = useEventSelector(eventId, (fields) => title ?? getEventTitle(fields));
   const design = useEventSelector(eventId, ({ designId, occasionId }) => getDesign(designId, occasionId));
   const thumbnail = design && (
-    <Pressable label="Preview the invitation" onPress={() => openPreview(eventId)}>
+    <Pressable label="Preview the invitation" onPress={() => openEventScreen(eventId, 'preview')}>
       <DesignThumbnail design={design} size={sizes.touchTarget} />
     </Pressable>
   );

@@ -2,11 +2,11 @@ import { CANVAS_HEIGHT, CANVAS_WIDTH, type Design } from '@festoon/scenes/catalo
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { colors } from '@/constants/colors';
-import { sizes } from '@/constants/spacing';
+import { radii, sizes } from '@/constants/spacing';
 
 import { CardArtwork } from './CardArtwork';
-import { CARD_ASPECT_RATIO, getCardRadius } from './cardGeometry';
 import { CardText } from './CardText';
 
 export interface InvitationCardProps {
@@ -29,6 +29,7 @@ export interface InvitationCardProps {
 
 /** The most that a crop takes from the top, in canvas units; the title zone starts well below it. */
 const MAX_TOP_CROP = 50;
+const RADIUS_RATIO = 0.07;
 
 export function InvitationCard({
   design,
@@ -45,7 +46,7 @@ export function InvitationCard({
   const height = width / aspectRatio;
   const sceneHeight = CANVAS_HEIGHT * scale;
   const topCrop = Math.min((sceneHeight - height) / 2, MAX_TOP_CROP * scale);
-  const borderRadius = getCardRadius(width);
+  const borderRadius = Math.min(radii.card, Math.max(radii.field, width * RADIUS_RATIO));
 
   return (
     <View

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useEventSelector } from '@/hooks/useEvent';
-import { getDesign, getOccasion } from '@/lib/catalog';
+import { getDesign } from '@/lib/catalog';
+import { getEventTitle } from '@/lib/events/eventText';
 
 import { InvitationCard, type InvitationCardProps } from './InvitationCard';
 
@@ -25,7 +26,7 @@ export function LiveCard({ eventId, ...cardProps }: LiveCardProps): ReactElement
   return (
     <InvitationCard
       design={getDesign(event.designId, event.occasionId)}
-      title={event.title.trim() || getOccasion(event.occasionId).name}
+      title={getEventTitle(event)}
       line={event.startAt === null ? '' : formatCardLine(event.startAt, event.timezone)}
       {...cardProps}
     />

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+
+import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { PreviewPane } from '@/components/preview/PreviewPane';
+import { PreviewSheet } from '@/components/preview/PreviewSheet';
+import { SyncProblemNotice } from '@/components/sync/SyncProblemNotice';
+import { Screen } from '@/components/ui/Screen';
+import { sizes } from '@/constants/spacing';
+import { useEventOccasion } from '@/hooks/useEventOccasion';
+import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { getEditorLayout } from '@/lib/editor/editorLayout';
+import { eventStore } from '@/store/events';
+
+import { EditorFooter } from './EditorActions';
+import { EditorForm } from './EditorForm';
+import { EditorHeader } from './EditorHeader';
+import { EditorPanes } from './EditorPanes';
+import { MissingEventScreen } from './MissingEventScreen';
+
+export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
+  const occasion = useEventOccasion(eventId);
+  const windowLayout = useLayoutMode();
+  const [isPreviewRequested, setIsPreviewRequested] = useState(false);
+  if (!occasion) return <MissingEventScreen />;
+
+  const layout = getEditorLayout(windowLayout);
+  const isPhone = layout.previewPosition === 'sheet';
+  const isSheetOpen = isPhone && isPreviewRequested;
+  const deviceName = windowLayout.mode === 'tablet' ? 'tablet' : 'phone';
+  const openSheet = isPhone ? () => setIsPreviewRequested(true) : undefined;
+
+  const form = (
+    <Screen
+      maxWidth={layout.hasTwoColumns ? sizes.gridMaxWidth : sizes.formMaxWidth}
+      background={isPhone && <OccasionWash occasion={occasion} variant="header" />}
+      header={<EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={deviceName} />}
+      footer={!layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
+    >
+      <SyncProblemNotice store={eventStore} id={eventId} />
+      <EditorForm
+        eventId={eventId}
+        occasion={occasion}
+        titleLayout={layout.titleLayout}
+        hasTwoColumns={layout.hasTwoColumns}
+        isCardPlaying={!isSheetOpen}
+      />
+    </Screen>
+  );
+
+  return (
+    <>
+      <EditorPanes
+        layout={layout}
+        form={form}
+        preview={<PreviewPane eventId={eventId} occasion={occasion} isShort={layout.previewPosition === 'top'} />}
+      />
+      <PreviewSheet
+        eventId={eventId}
+        occasion={occasion}
+        isOpen={isSheetOpen}
+        onClose={() => setIsPreviewRequested(false)}
+      />
+    </>
+  );
+}

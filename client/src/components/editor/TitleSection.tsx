@@ -1,0 +1,84 @@
+import type { Occasion } from '@festoon/scenes/catalog';
+import Palette from 'lucide-react-native/icons/palette';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { LiveCard } from '@/components/invitation/LiveCard';
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { colors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/spacing';
+import { openDesignPicker } from '@/hooks/eventFlowNavigation';
+import { useEventSelector } from '@/hooks/useEvent';
+import type { TitleLayout } from '@/lib/editor/editorLayout';
+
+import { EventTextField } from './EventTextField';
+
+interface TitleSectionProps {
+  eventId: string;
+  occasion: Occasion;
+  layout: TitleLayout;
+  isCardPlaying: boolean;
+}
+
+/** As tall as the two fields beside it. */
+const CARD_WIDTH = 106;
+
+export function TitleSection({ eventId, occasion, layout, isCardPlaying }: TitleSectionProps): ReactElement {
+  const hostNameRef = useRef<TextInput>(null);
+  const hasSuggestedTitle = useEventSelector(eventId, ({ title }) => occasion.suggestedTitles.includes(title));
+  const fieldProps = {
+    eventId,
+    variant: layout === 'card' ? 'wash' : 'field',
+    style: layout === 'row' && styles.fill,
+  } as const;
+
+  return (
+    <View style={styles.section}>
+      {layout === 'card' && (
+        <Pressable label="Change design" onPress={() => openDesignPicker(eventId)}>
+          <LiveCard eventId={eventId} width={CARD_WIDTH} isPlaying={isCardPlaying} />
+          <View style={styles.badge}>
+            <Icon icon={Palette} size={sizes.iconSmall} />
+          </View>
+        </Pressable>
+      )}
+      <View style={[styles.fields, layout === 'row' && styles.row]}>
+        <EventTextField
+          {...fieldProps}
+          name="title"
+          textVariant="invitationTitle"
+          placeholder="Name your event"
+          selectTextOnFocus={hasSuggestedTitle}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => hostNameRef.current?.focus()}
+        />
+        <EventTextField
+          {...fieldProps}
+          ref={hostNameRef}
+          name="hostName"
+          placeholder="Your name"
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  fields: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+  badge: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    padding: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.artworkFill,
+  },
+});

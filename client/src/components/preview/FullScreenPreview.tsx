@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
+import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { sizes } from '@/constants/spacing';
+import { useEventOccasion } from '@/hooks/useEventOccasion';
+import { useLayoutMode } from '@/hooks/useLayoutMode';
+
+import { PreviewButtons } from './PreviewButtons';
+import { ScrollingPreview } from './ScrollingPreview';
+
+export function FullScreenPreview({ eventId }: { eventId: string }): ReactElement {
+  const occasion = useEventOccasion(eventId);
+  const { mode, fold, width } = useLayoutMode();
+  const topInset = useSafeAreaInsets().top;
+  const [replayCount, setReplayCount] = useState(0);
+  if (!occasion) return <MissingEventScreen />;
+
+  const uprightHalfStyle = mode === 'tabletop' && fold && { maxHeight: fold.bounds.y - topInset - sizes.header };
+  const replayButton = <PreviewButtons onReplay={() => setReplayCount(replayCount + 1)} />;
+  return (
+    <Screen
+      isScrollable={false}
+      maxWidth={width}
+      background={<OccasionWash occasion={occasion} />}
+      header={
+        <Header
+          title="Preview"
+          titleVariant={mode === 'book' ? 'inline' : 'center'}
+          leading="close"
+          buttonVariant="wash"
+          trailing={replayButton}
+        />
+      }
+      contentStyle={uprightHalfStyle}
+    >
+      <ScrollingPreview
+        eventId={eventId}
+        occasion={occasion}
+        replayCount={replayCount}
+        isSplitAtCenter={mode === 'book'}
+      />
+    </Screen>
+  );
+}

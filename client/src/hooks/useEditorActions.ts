@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { getErrorMessage, OfflineError } from '@/api/errors';
+import { getDeviceServices } from '@/device/services';
+import { getDraftError, getIssuedEventError } from '@/lib/editor/eventErrors';
+import { describeLogisticsChange } from '@/lib/editor/guestUpdate';
+import { confirm } from '@/store/confirm';
+import { discardHeldEdits, eventStore, getEventFields, keepDraft, saveHeldEdits } from '@/store/events';
+import { showToast } from '@/store/toast';
+import { syncEvent } from '@/sync/syncRun';
+
+import { openSend } from './sendNavigation';
+
+export interface EditorActions {
+  /** True when the event's links are issued and it has edits that guests do not see yet. */
+  hasHeldEdits: boolean;
+  isSaving: boolean;
+  continueToGuests: () => void;
+  saveChanges: () => Promise<void>;
+  discardChanges: () => Promise<void>;
+}
+
+function showError(message: string): void {
+  getDeviceServices().haptics.playFeedback('error');
+  showToast(message, { tone: 'error' });
+}
+
+async function offerGuestUpdate(eventId: string, changeDescription: string): Promise<void> {
+  const isAccepted = await confirm({
+    title: 'Tell your guests?',
+    message: `The invitation now shows the new ${changeDescription}. Guests who already opened it won’t know unless you tell them.`,
+    confirmLabel: 'Tell your guests',
+    cancelLabel: 'Not now',
+  });
+  if (isAccepted) openSend(eventId, 'update');
+}
+
+export function useEditorActions(eventId: string): EditorActions {
+  const hasHeldEdits = eventStore.useRecords((records) => Boolean(records[eventId]?.heldEdits));
+  const [isSaving, setIsSaving] = useState(false);
+
+  function continueToGuests(): void {
+    const fields = getEventFields(eventId);
+    const error = fields && getDraftError(fields);
+    if (error) return showError(error);
+    keepDraft(eventId);
+    router.navigate(`/event/${eventId}/guests`);
+  }
+
+  async function saveChanges(): Promise<void> {
+    const document = eventStore.getRecord(eventId);
+    if (!document?.heldEdits) return;
+    const validationError = getIssuedEventError(document.heldEdits);
+    if (validationError) return showError(validationError);
+
+    const changeDescription = describeLogisticsChange(document.base.content, document.heldEdits);
+    const hasInvitedGuests = document.base.metadata?.status !== 'draft';
+    saveHeldEdits(eventId);
+    setIsSaving(true);
+    try {
+      await syncEvent(eventId);
+    } catch (error) {
+      if (error instanceof OfflineError) showToast('Guests will see your changes once you’re back online.');
+      else showError(getErrorMessage(error));
+      return;
+    } finally {
+      setIsSaving(false);
+    }
+
+    getDeviceServices().haptics.playFeedback('success');
+    if (changeDescription && hasInvitedGuests) await offerGuestUpdate(eventId, changeDescription);
+    else showToast('Guests now see your changes', { tone: 'success' });
+  }
+
+  async function discardChanges(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard your changes?',
+      message: 'The invitation goes back to what your guests see now.',
+      confirmLabel: 'Discard changes',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) discardHeldEdits(eventId);
+  }
+
+  return { hasHeldEdits, isSaving, continueToGuests, saveChanges, discardChanges };
+}
