@@ -78,20 +78,20 @@ export async function createEvent(host: Host, fields: Partial<EventFields> = {})
     baseRevision: 0,
     ...fields,
   };
-  await getData(host.api.PUT('/events/{event_id}', { params: { path: { event_id: eventId } }, body }));
+  await getData(host.api.PUT('/events/{eventId}', { params: { path: { eventId } }, body }));
   return eventId;
 }
 
 /** A guest with neither phone nor email gets a fictional number. */
 export async function addGuests(host: Host, eventId: string, inputs: GuestInput[]): Promise<Guest[]> {
-  const params = { path: { event_id: eventId } };
-  const event = await getData(host.api.GET('/events/{event_id}', { params }));
+  const params = { path: { eventId } };
+  const event = await getData(host.api.GET('/events/{eventId}', { params }));
   const guests = inputs.map((input, index): Guest => {
     const phone = input.email ? null : createPhoneNumber(event.guests.length + index);
     return { id: randomUUID(), phone, email: null, note: '', source: 'manual', ...input };
   });
   const body = { baseRevision: event.guestsRevision, guests, deletedGuestIds: [] };
-  await getData(host.api.POST('/events/{event_id}/guests', { params, body }));
+  await getData(host.api.POST('/events/{eventId}/guests', { params, body }));
   return guests;
 }
 
@@ -101,9 +101,9 @@ function createPhoneNumber(index: number): string {
 
 export async function markGuestsSent(host: Host, eventId: string, guestIds: string[]): Promise<void> {
   await getData(
-    host.api.POST('/events/{event_id}/sent', {
-      params: { path: { event_id: eventId } },
-      body: { id: randomUUID(), kind: 'invitation', sentVia: 'sms', guestIds },
+    host.api.POST('/events/{eventId}/sent', {
+      params: { path: { eventId } },
+      body: { id: randomUUID(), kind: 'invitation', sentVia: 'sms', guestIds, groupText: false },
     }),
   );
 }
@@ -116,7 +116,7 @@ export async function createSentEvent(
 ): Promise<SentEvent> {
   const id = await createEvent(host, fields);
   const guests = await addGuests(host, id, guestInputs);
-  const links = await getData(host.api.POST('/events/{event_id}/links', { params: { path: { event_id: id } } }));
+  const links = await getData(host.api.POST('/events/{eventId}/links', { params: { path: { eventId: id } } }));
   const guestIds = guests.map((guest) => guest.id);
   if (guestIds.length > 0) await markGuestsSent(host, id, guestIds);
   const urlByGuestId = Object.fromEntries(links.guests.map(({ guestId, url }) => [guestId, url]));

@@ -44,7 +44,7 @@ async function startApiServer(databaseUrl: string, runDirectory: string, teardow
       PORT: String(port),
       DATABASE_URL: databaseUrl,
       PUBLIC_URL: apiUrl,
-      RATE_LIMIT_MULTIPLIER: '1000',
+      HOST: '127.0.0.1',
     },
     stdio: ['ignore', logFile, logFile],
   });
