@@ -1,6 +1,7 @@
-import type { Schemas } from '@/api/types';
+import type { GuestReply } from '@/api/types';
 
-export type GuestReply = Schemas['GuestReply'];
+import { summarizeNames } from './guests/format';
+import { formatCount } from './text';
 
 export interface DraftPhoto {
   id: string;
@@ -40,4 +41,10 @@ export function getDefaultRecipients(guests: GuestReply[]): GuestReply[] {
   const candidates =
     attendees.length > 0 ? attendees : guests.filter(({ status }) => status !== 'no' && status !== 'unsent');
   return candidates.filter(({ thankedAt }) => thankedAt === null);
+}
+
+export function describeRecipients(recipients: GuestReply[], guests: GuestReply[]): string {
+  const thankedCount = guests.filter(({ thankedAt }) => thankedAt !== null).length;
+  if (recipients.length > 0) return summarizeNames(recipients);
+  return thankedCount > 0 ? `${formatCount(thankedCount, 'guest')} already thanked` : 'Nobody yet';
 }

@@ -7,10 +7,14 @@ import { createRecordStore } from './recordStore';
 /** The edits to each event's thank-you card that the server does not have yet, by event ID. */
 export const thankYouDraftStore = createRecordStore<ThankYouDraft>('thankYouDrafts');
 
-export const EMPTY_THANK_YOU_DRAFT: ThankYouDraft = { message: null, photoOrder: null, localPhotos: [] };
+const EMPTY_THANK_YOU_DRAFT: ThankYouDraft = { message: null, photoOrder: null, localPhotos: [] };
 
 export function getThankYouDraft(eventId: string): ThankYouDraft {
   return thankYouDraftStore.getRecord(eventId) ?? EMPTY_THANK_YOU_DRAFT;
+}
+
+export function useThankYouDraft(eventId: string): ThankYouDraft {
+  return thankYouDraftStore.useRecords((drafts) => drafts[eventId] ?? EMPTY_THANK_YOU_DRAFT);
 }
 
 export function editThankYouDraft(eventId: string, changes: Partial<ThankYouDraft>): void {

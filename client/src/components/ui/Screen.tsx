@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
+import { useFoldInset } from '@/hooks/useFoldInset';
 import { useBottomMargin, useTabBarInset } from '@/hooks/useTabBarInset';
+
+import { Logo } from './Logo';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -16,7 +19,10 @@ interface ScreenProps {
   /** When false the children get no padding and do their own scrolling, as a list does. */
   isScrollable?: boolean;
   hasTabBar?: boolean;
+  /** Without it the column keeps to the left of a vertical fold. A screen that sets it must avoid the fold itself. */
   maxWidth?: number;
+  /** Fills the other side of a vertical fold, in place of the logo. */
+  aside?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   scrollViewProps?: Pick<ScrollViewProps, 'refreshControl' | 'onScroll' | 'scrollEventThrottle' | 'scrollEnabled'>;
   children: ReactNode;
@@ -28,7 +34,8 @@ export function Screen({
   background,
   isScrollable = true,
   hasTabBar = false,
-  maxWidth = sizes.formMaxWidth,
+  maxWidth,
+  aside,
   contentStyle,
   scrollViewProps,
   children,
@@ -37,16 +44,23 @@ export function Screen({
   const bottomMargin = useBottomMargin();
   const tabBarInset = useTabBarInset();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const foldInset = useFoldInset();
+  const asideWidth = maxWidth === undefined ? foldInset : 0;
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const columnStyle = [styles.column, { maxWidth }];
+  const columnStyle = [styles.column, { maxWidth: maxWidth ?? sizes.formMaxWidth }];
   const bottomPadding = hasTabBar ? tabBarInset : bottomMargin;
   const footerOffset = bottomPadding - spacing.md;
 
   return (
     <View style={styles.screen}>
       {background && <View style={styles.background}>{background}</View>}
-      <View style={[styles.fill, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: asideWidth || insets.right },
+        ]}
+      >
         {header && <View style={columnStyle}>{header}</View>}
         {isScrollable ? (
           <KeyboardAwareScrollView
@@ -81,6 +95,15 @@ export function Screen({
           </KeyboardStickyView>
         )}
       </View>
+      {asideWidth > 0 && (
+        <View style={[styles.aside, { width: asideWidth, paddingTop: insets.top, paddingBottom: bottomMargin }]}>
+          {aside ?? (
+            <View style={styles.logo}>
+              <Logo width={asideWidth / 3} />
+            </View>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -88,6 +111,15 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   background: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  aside: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+  },
+  logo: { alignSelf: 'center' },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1 },

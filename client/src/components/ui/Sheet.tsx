@@ -23,6 +23,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { useFoldInset } from '@/hooks/useFoldInset';
 import { useBottomMargin } from '@/hooks/useTabBarInset';
 import { confirm } from '@/store/confirm';
 
@@ -72,7 +73,8 @@ function MountedSheet({
 }: SheetProps & { onUnmount: () => void }): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const titleId = useId();
-  const { width } = useWindowDimensions();
+  const foldInset = useFoldInset();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - foldInset - sizes.formMaxWidth) / 2);
   const topInset = useSafeAreaInsets().top + spacing.md;
   const bottomMargin = useBottomMargin();
 
@@ -183,7 +185,7 @@ function MountedSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       footerComponent={footer ? renderFooter : undefined}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.formMaxWidth) / 2) }}
+      style={{ marginLeft: sideMargin, marginRight: sideMargin + foldInset }}
     >
       {isFullHeight ? (
         <View style={[styles.content, styles.fill]}>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
+import { useFoldInset } from '@/hooks/useFoldInset';
 import { useBottomMargin } from '@/hooks/useTabBarInset';
 
 import { Pressable } from './Pressable';
@@ -16,9 +17,10 @@ const TAB_WIDTH = 94;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const bottomMargin = useBottomMargin();
+  const foldInset = useFoldInset();
 
   return (
-    <View style={[styles.anchor, { paddingBottom: bottomMargin }]}>
+    <View style={[styles.anchor, { paddingBottom: bottomMargin, paddingRight: foldInset }]}>
       <LinearGradient colors={[colors.canvasTransparent, colors.artworkFill]} style={styles.scrim} />
       <View style={styles.shadow}>
         <BlurView tint="dark" intensity={40} style={styles.glass}>

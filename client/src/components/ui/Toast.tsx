@@ -8,6 +8,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { colors, shadows } from '@/constants/colors';
 import { motion } from '@/constants/motion';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { useFoldInset } from '@/hooks/useFoldInset';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { hideToast, useToastStore } from '@/store/toast';
 
@@ -26,6 +27,7 @@ const ICON_BY_TONE = {
 export function Toast(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const bottom = useTabBarInset();
+  const foldInset = useFoldInset();
 
   useEffect(() => {
     if (!toast) return;
@@ -44,7 +46,7 @@ export function Toast(): ReactElement | null {
   }
 
   return (
-    <KeyboardStickyView style={[styles.anchor, { bottom }]}>
+    <KeyboardStickyView style={[styles.anchor, { bottom, marginRight: foldInset }]}>
       <FadeIn key={id} style={action ? styles.interactive : styles.passive}>
         <View role="status" style={styles.pill}>
           <Icon {...ICON_BY_TONE[tone]} />

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { goBack } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/useAccount';
+import { useFoldInset } from '@/hooks/useFoldInset';
 import { useUnlockRequest } from '@/hooks/useUnlockScreen';
 import { getOccasion } from '@/lib/catalog';
 import { describeUnlockReason } from '@/lib/unlockMessages';
@@ -28,6 +29,8 @@ export function UnlockScreen(): ReactElement {
   const { reason, chooseGuests } = useUnlockRequest();
   const isUnlocked = useAccount()?.unlocked ?? false;
   const { title, message } = isUnlocked ? UNLOCKED_TEXT : describeUnlockReason(reason);
+  const isBesideFold = useFoldInset() > 0;
+  const cardFan = <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />;
   const canChoose = reason.kind === 'guests' && reason.canChoose;
 
   return (
@@ -42,9 +45,10 @@ export function UnlockScreen(): ReactElement {
             <PurchaseControls onChooseGuests={canChoose ? chooseGuests : undefined} />
           )
         }
+        aside={cardFan}
         contentStyle={styles.content}
       >
-        <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />
+        {!isBesideFold && cardFan}
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="display" align="center">
             {title}
