@@ -5,6 +5,7 @@ export * from './geometry/path';
 export * from './geometry/patterns';
 export * from './geometry/shapes';
 export * from './geometry/texture';
+export * from './motifs/evergreen';
 export * from './motifs/flowers';
 export * from './motifs/foliage';
 export * from './motifs/light';
