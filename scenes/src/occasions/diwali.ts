@@ -22,6 +22,7 @@ export const occasion: OccasionSource = {
     'Kaju katli',
     'Masala chai',
   ],
+  // From the PyPI package holidays (India), whose table ends in 2035. 2036 is the day before its Myanmar date, as in most years.
   dates: [
     '2026-11-08',
     '2027-10-29',
@@ -33,7 +34,7 @@ export const occasion: OccasionSource = {
     '2033-10-22',
     '2034-11-10',
     '2035-10-30',
-    '2036-10-19',
+    '2036-10-18',
   ],
   season: null,
 };
