@@ -2,7 +2,7 @@ import { INTRO_FRAME_COUNT, LAST_FRAME, LOOP_FRAME_COUNT } from '../format';
 import type { Point } from '../kit/geometry/path';
 import type { Entrance, Keyframe, Oscillation, TimedKeyframe, Timeline } from '../kit/motion/types';
 import type { GroupOptions, StrokeOptions } from '../kit/nodes';
-import { areValuesEqual, createKeyframe, createProperty, createStatic, roundTo } from './properties';
+import { areValuesEqual, clipKeyframes, createKeyframe, createProperty, createStatic, roundTo } from './properties';
 import type { LottieKeyframe, Property, Transform, TrimShape } from './types';
 
 /** Players need strictly increasing keyframe times, so a jump takes this many frames. */
@@ -30,7 +30,7 @@ const scheduleIntro: Schedule = (keyframes) => {
   return separateJumps(keyframes);
 };
 
-/** Repeats one cycle past both ends of the animation, so that the loop's first and last frames are equal at any delay. */
+/** Repeats one cycle over the animation, so that the loop's first and last frames are equal at any delay. */
 function createLoopSchedule({ cycles = 1, delay = 0, playsInIntro = false }: Omit<Timeline, 'keyframes'>): Schedule {
   if (!Number.isInteger(cycles) || cycles < 1) throw new RangeError(`cycles=${cycles} is not a positive integer`);
   const period = LOOP_FRAME_COUNT / cycles;
@@ -53,10 +53,7 @@ function createLoopSchedule({ cycles = 1, delay = 0, playsInIntro = false }: Omi
     }
     const track = separateJumps(repeated);
     const firstFrame = playsInIntro ? 0 : INTRO_FRAME_COUNT;
-    return track.slice(
-      track.findLastIndex(({ t }) => t <= firstFrame),
-      track.findIndex(({ t }) => t >= LAST_FRAME) + 1,
-    );
+    return clipKeyframes(track.slice(track.findLastIndex(({ t }) => t <= firstFrame)));
   };
 }
 

@@ -1,3 +1,4 @@
+import { LAST_FRAME } from '../format';
 import { applyBezier, EASING_HANDLES, type Easing } from '../kit/motion/easing';
 import type { LottieKeyframe, Property, StaticProperty, Transform } from './types';
 
@@ -50,18 +51,45 @@ export function evaluateProperty(property: Property, frame: number): number[] {
   return s.map((value, axis) => value + (next.s[axis] - value) * progress);
 }
 
-/** Returns the product of two opacity properties. It is exact where only one of them changes, and linear elsewhere. */
+/** Returns a keyframe at `from` whose easing passes through `getValue` at one and two thirds of the way to `to`. */
+function fitKeyframe(getValue: (frame: number) => number[], from: number, to: number): LottieKeyframe {
+  const start = getValue(from);
+  const deltas = getValue(to).map((value, axis) => value - start[axis]);
+  const axis = Math.abs(deltas[1] ?? 0) > Math.abs(deltas[0]) ? 1 : 0;
+  const [early, late] = [1 / 3, 2 / 3].map(
+    (ratio) => (getValue(from + (to - from) * ratio)[axis] - start[axis]) / deltas[axis],
+  );
+  if (Math.abs(deltas[axis]) < 0.05 || (early === 0 && late === 0)) return createKeyframe(from, start, 'hold');
+  // Solves the cubic Bezier equation at t = 1/3 and t = 2/3 for its two inner control values.
+  const outY = 3 * early - 1.5 * late + 1 / 3;
+  const inY = 3 * late - 1.5 * early - 5 / 6;
+  return {
+    ...createKeyframe(from, start, 'linear'),
+    o: { x: 0.33, y: roundTo(outY, 2) },
+    i: { x: 0.67, y: roundTo(inY, 2) },
+  };
+}
+
+/** Cuts the segments that cross frame 0 or LAST_FRAME, because Core Animation takes no key time outside the animation. */
+export function clipKeyframes(keyframes: LottieKeyframe[]): LottieKeyframe[] {
+  const property = createProperty(keyframes);
+  const getValue = (frame: number): number[] => evaluateProperty(property, frame);
+  const frames = [...new Set(keyframes.map(({ t }) => Math.min(LAST_FRAME, Math.max(0, t))))];
+  return frames.map((frame, index) => {
+    if (index === frames.length - 1) return createKeyframe(frame, getValue(frame), 'hold');
+    const sourceIndex = keyframes.findIndex(({ t }) => t === frame);
+    const isIntact = sourceIndex !== -1 && keyframes[sourceIndex + 1].t === frames[index + 1];
+    return isIntact ? keyframes[sourceIndex] : fitKeyframe(getValue, frame, frames[index + 1]);
+  });
+}
+
+/** Returns the product of two opacity properties; an absent property counts as opaque. */
 export function multiplyOpacity(first: Property | undefined, second: Property | undefined): Property | undefined {
   if (!first || !second) return first ?? second;
   const getValue = (frame: number): number[] => [
     (evaluateProperty(first, frame)[0] * evaluateProperty(second, frame)[0]) / 100,
   ];
-  const sources = [first, second].flatMap((property) => (property.a === 1 ? property.k : []));
-  const frames = [...new Set([0, ...sources.map(({ t }) => t)])].sort((left, right) => left - right);
-  return createProperty(
-    frames.map((frame) => {
-      const { o, i, h } = sources.find((keyframe) => keyframe.t === frame && (keyframe.o || keyframe.h)) ?? {};
-      return { ...createKeyframe(frame, getValue(frame), h ? 'hold' : 'linear'), ...(o && { o, i }) };
-    }),
-  );
+  const keyframes = [first, second].flatMap((property) => (property.a === 1 ? property.k : []));
+  const frames = [...new Set([0, ...keyframes.map(({ t }) => t)])].sort((left, right) => left - right);
+  return createProperty(frames.map((frame, index) => fitKeyframe(getValue, frame, frames[index + 1] ?? frame)));
 }

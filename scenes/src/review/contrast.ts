@@ -1,5 +1,5 @@
+import type { Occasion } from '../catalogTypes';
 import { mixColors, parseColor } from '../kit/color';
-import type { OccasionSource } from '../kit/sources';
 
 export const MIN_CONTRAST = 4.5;
 
@@ -29,7 +29,7 @@ export function findContrastFailures(label: string, color: string, background: s
     : [];
 }
 
-export const findWashFailures = ({ wash, accent }: OccasionSource): string[] =>
+export const findWashFailures = ({ wash, accent }: Pick<Occasion, 'wash' | 'accent'>): string[] =>
   wash.flatMap((background) => [
     ...findContrastFailures(`accent=${accent}`, accent, background),
     ...findContrastFailures('wash text', mixColors(background, WASH_TEXT.color, WASH_TEXT.opacity), background),
