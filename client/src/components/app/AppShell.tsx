@@ -17,6 +17,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeepGuestsSheet } from '@/components/guests/KeepGuestsSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
@@ -60,6 +61,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement | null {
           <OfflineBanner isOffline={isOffline}>
             <BottomSheetModalProvider>
               {children}
+              <KeepGuestsSheet />
               <PermissionSheet />
               <ConfirmSheet />
             </BottomSheetModalProvider>

@@ -51,7 +51,7 @@ export function parseGuestText(text: string, region: Region): ParseResult {
     };
     const { person, errors } = validatePerson(input, region);
     if (person) people.push({ ...person, lineNumber });
-    else invalidEntries.push({ text: entryText, reason: errors[0].reason, lineNumber, input });
+    else invalidEntries.push({ text: entryText, reason: errors[0].reason, lineNumber, input, errors });
   }
 
   const { guests, merges } = mergeDuplicateGuests(people);

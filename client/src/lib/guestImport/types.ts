@@ -1,5 +1,5 @@
 import type { ContactField } from '@/lib/guests/person';
-import type { PersonErrorReason, PersonInput } from '@/lib/guests/validatePerson';
+import type { PersonError, PersonErrorReason, PersonInput } from '@/lib/guests/validatePerson';
 
 export interface SourceLine {
   text: string;
@@ -36,6 +36,7 @@ export interface InvalidEntry extends SourceLine {
   reason: PersonErrorReason;
   /** The fields as far as they could be read, for the host to correct. */
   input: PersonInput;
+  errors: PersonError[];
 }
 
 export interface ParsedMerge {

@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/text';
+import { formatCount, joinWords } from '@/lib/text';
 
 import type { Person } from './person';
 import { formatPhone, type Region } from './phone';
@@ -25,6 +25,5 @@ export function summarizeNames(people: readonly Person[], maxNameCount = 2): str
   const nameCount = people.length === maxNameCount + 1 ? people.length : maxNameCount;
   const parts = people.slice(0, nameCount).map(({ name }) => getFirstName(name));
   if (people.length > nameCount) parts.push(formatCount(people.length - nameCount, 'other'));
-  const lastPart = parts.pop() ?? '';
-  return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
+  return joinWords(parts);
 }

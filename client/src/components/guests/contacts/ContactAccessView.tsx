@@ -1,0 +1,82 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+
+import { EmptyView } from '@/components/ui/EmptyView';
+import { ErrorView } from '@/components/ui/ErrorView';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { getDeviceServices } from '@/device/services';
+import type { AddressBook } from '@/hooks/guests/useAddressBook';
+
+interface ContactAccessViewProps {
+  addressBook: AddressBook;
+  onAddByHand: () => void;
+}
+
+/** Every state of the contact picker in which it has no contacts to show. */
+export function ContactAccessView({ addressBook, onAddByHand }: ContactAccessViewProps): ReactElement {
+  const { state, reload, requestAccess, extendAccess } = addressBook;
+  const addByHandAction = { label: 'Add by hand', onPress: onAddByHand };
+
+  if (state.status === 'ready' && state.isLimited) {
+    return (
+      <EmptyView
+        icon={BookUser}
+        title="No contacts shared yet"
+        message="Festoon sees only the contacts you share with it."
+        action={{ label: 'Share contacts', onPress: extendAccess }}
+        secondaryAction={addByHandAction}
+      />
+    );
+  }
+  if (state.status === 'ready') {
+    return (
+      <EmptyView
+        icon={BookUser}
+        title="No contacts to invite"
+        message="No one in this device’s contacts has a phone number or an email."
+        action={addByHandAction}
+      />
+    );
+  }
+  if (state.status !== 'unavailable') {
+    return state.status === 'loading' ? (
+      <SkeletonRows label="Loading contacts" count={8} />
+    ) : (
+      <ErrorView title="Your contacts didn’t load" message="The device couldn’t read them just now." onRetry={reload} />
+    );
+  }
+
+  switch (state.permission) {
+    case 'undetermined':
+      return (
+        <EmptyView
+          icon={BookUser}
+          title="Pick from your contacts"
+          message="Your address book stays on this device. Only the people you choose are saved."
+          action={{ label: 'Continue', onPress: requestAccess }}
+          secondaryAction={addByHandAction}
+        />
+      );
+    case 'denied':
+      return (
+        <EmptyView
+          icon={Lock}
+          title="Contacts access is off"
+          message="Allow access to pick people from your contacts. Only the people you choose are saved."
+          action={{ label: 'Allow access', onPress: requestAccess }}
+          secondaryAction={addByHandAction}
+        />
+      );
+    case 'blocked':
+      return (
+        <EmptyView
+          icon={Lock}
+          title="Contacts access is off"
+          message="Open Settings, choose Contacts and allow Festoon. Then come back here."
+          action={{ label: 'Open Settings', onPress: () => void getDeviceServices().linking.openSettings() }}
+          secondaryAction={addByHandAction}
+        />
+      );
+  }
+}
