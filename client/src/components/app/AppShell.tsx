@@ -26,6 +26,8 @@ import { colors } from '@/constants/colors';
 import { useUnfinishedPurchase } from '@/hooks/useUnfinishedPurchase';
 import { useNetworkStore } from '@/store/network';
 
+import { BackgroundTasks } from './BackgroundTasks';
+
 const FONT_SOURCES = {
   DMSans_400Regular,
   DMSans_500Medium,
@@ -67,6 +69,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement | null {
             </BottomSheetModalProvider>
           </OfflineBanner>
           <Toast />
+          <BackgroundTasks />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,0 +1,1 @@
+export { PastEventPickerScreen as default } from '@/components/reuse/PastEventPickerScreen';

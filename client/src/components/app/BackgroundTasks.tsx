@@ -1,0 +1,9 @@
+import { useDraftStepTracking } from '@/hooks/useDraftStepTracking';
+import { useSyncNotices } from '@/hooks/useSyncNotices';
+
+/** Hosts the app-wide hooks that follow the route, so that navigating does not re-render the shell. */
+export function BackgroundTasks(): null {
+  useSyncNotices();
+  useDraftStepTracking();
+  return null;
+}

@@ -1,0 +1,146 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Heart from 'lucide-react-native/icons/heart';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Send from 'lucide-react-native/icons/send';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
+import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/spacing';
+import { openEventScreen, openReplies } from '@/hooks/eventNavigation';
+import { goBack } from '@/hooks/navigation';
+import { useEventListing } from '@/hooks/useEventListings';
+import { useEventSheets } from '@/hooks/useEventSheets';
+import { getOccasion } from '@/lib/catalog';
+import type { EventListing } from '@/lib/events/eventListing';
+import { formatCount } from '@/lib/text';
+
+import { AttendeeList } from './AttendeeList';
+import { EventProgress } from './EventProgress';
+import { EventSheets } from './EventSheets';
+import { EventSummary } from './EventSummary';
+
+export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElement {
+  const event = useEventListing(eventId);
+  const sheets = useEventSheets();
+  if (!event) return <MissingEventScreen />;
+
+  const occasion = getOccasion(event.occasionId);
+  const isPast = event.status === 'past';
+  const menuButton = (
+    <IconButton icon={Ellipsis} label="More" variant="wash" onPress={() => sheets.openSheet('menu', event)} />
+  );
+
+  return (
+    <Screen
+      background={<OccasionWash occasion={occasion} variant="header" />}
+      header={<Header title={occasion.name} buttonVariant="wash" trailing={menuButton} />}
+      footer={
+        isPast ? (
+          <PastActions event={event} onReuse={() => sheets.openSheet('reuse', event)} />
+        ) : (
+          <NextStepButton event={event} />
+        )
+      }
+    >
+      <EventSummary event={event} />
+      {event.hasHeldEdits && (
+        <Notice
+          tone="maybe"
+          message="You have changes that guests can’t see yet."
+          action={{ label: 'Review', onPress: () => openEventScreen(eventId, 'edit') }}
+        />
+      )}
+      {isPast ? (
+        <AttendeeList event={event} />
+      ) : (
+        <>
+          <View style={styles.actions}>
+            <Button
+              label="Edit"
+              icon={PencilLine}
+              variant="wash"
+              size="small"
+              onPress={() => openEventScreen(eventId, 'edit')}
+              style={styles.action}
+            />
+            <Button
+              label="Guests"
+              icon={Users}
+              variant="wash"
+              size="small"
+              onPress={() => openEventScreen(eventId, 'guests')}
+              style={styles.action}
+            />
+            <Button
+              label="Send"
+              icon={Send}
+              variant="wash"
+              size="small"
+              onPress={() => openEventScreen(eventId, 'send')}
+              style={styles.action}
+            />
+          </View>
+          <EventProgress event={event} />
+        </>
+      )}
+      {event.message.trim() !== '' && (
+        <Card style={styles.message}>
+          <SectionLabel label="Message" />
+          <Text variant="invitationBody">{event.message.trim()}</Text>
+        </Card>
+      )}
+      <EventSheets sheets={sheets} onDeleted={goBack} />
+    </Screen>
+  );
+}
+
+function NextStepButton({ event }: { event: EventListing }): ReactElement {
+  const unsentCount = event.guestCount - event.sentCount;
+  const repliesProps = { icon: MailOpen, onPress: () => openReplies(event.id) };
+  if (unsentCount <= 0) return <Button label="See replies" {...repliesProps} />;
+  return (
+    <View style={styles.footerRow}>
+      <Button label="Replies" variant="outline" {...repliesProps} />
+      <Button
+        label={`Send to ${formatCount(unsentCount, 'guest')}`}
+        onPress={() => openEventScreen(event.id, 'send')}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+function PastActions({ event, onReuse }: { event: EventListing; onReuse: () => void }): ReactElement {
+  return (
+    <View style={styles.footerRow}>
+      <Button
+        label="Say thanks"
+        icon={Heart}
+        variant="outline"
+        onPress={() => openEventScreen(event.id, 'thank-you')}
+        style={styles.action}
+      />
+      <Button label="Reuse" icon={Repeat} onPress={onReuse} style={styles.action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+  footerRow: { flexDirection: 'row', gap: spacing.md },
+  message: { gap: spacing.sm },
+});

@@ -1,0 +1,133 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ErrorView } from '@/components/ui/ErrorView';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { sizes, spacing } from '@/constants/spacing';
+import { openEvent, openOccasionPicker } from '@/hooks/eventNavigation';
+import { requestSignIn } from '@/hooks/requestSignIn';
+import { useEventSheets } from '@/hooks/useEventSheets';
+import { useEventsTab, type EventGroup } from '@/hooks/useEventsTab';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { getDesign, getOccasion } from '@/lib/catalog';
+import { useIsSessionExpired } from '@/store/session';
+import { refreshAll } from '@/sync/syncLoop';
+
+import { EventGrid } from './EventGrid';
+import { EventSheets } from './EventSheets';
+import { EMPTY_FAN_DESIGN_ID, EmptyGroupView, EventsSkeleton, NoEventsView } from './EventsEmptyViews';
+
+const GROUP_LABELS: [EventGroup, string][] = [
+  ['upcoming', 'Upcoming'],
+  ['drafts', 'Drafts'],
+  ['past', 'Past'],
+];
+
+export function EventsScreen(): ReactElement {
+  const { status, matches, group, selectGroup, query, setQuery } = useEventsTab();
+  const sheets = useEventSheets();
+  const isSessionExpired = useIsSessionExpired();
+  const retry = usePullToRefresh(refreshAll);
+
+  if (status !== 'ready') {
+    const wash = <OccasionWash occasion={getOccasion(getDesign(EMPTY_FAN_DESIGN_ID).occasionId)} variant="header" />;
+    return (
+      <Screen
+        hasTabBar
+        maxWidth={sizes.gridMaxWidth}
+        background={status === 'empty' && wash}
+        header={<Header title="Events" titleVariant="large" />}
+      >
+        {status === 'loading' && <EventsSkeleton />}
+        {status === 'empty' && <NoEventsView />}
+        {status === 'failed' && (
+          <>
+            <ErrorView
+              title="Your events didn’t load"
+              message="Festoon can’t be reached right now. You can still start a new invitation."
+              onRetry={retry.onRefresh}
+              isRetrying={retry.refreshing}
+            />
+            <Button label="Create an event" icon={Plus} onPress={openOccasionPicker} />
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  const isSearching = query !== null;
+  const headerActions = (
+    <>
+      <IconButton
+        icon={isSearching ? X : Search}
+        label={isSearching ? 'Close search' : 'Search events'}
+        onPress={() => setQuery(isSearching ? null : '')}
+      />
+      <Button label="New event" icon={Plus} size="small" onPress={openOccasionPicker} />
+    </>
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      maxWidth={sizes.gridMaxWidth}
+      header={<Header title="Events" titleVariant="large" trailing={headerActions} />}
+    >
+      <View style={styles.controls}>
+        {isSessionExpired && (
+          <Notice
+            tone="maybe"
+            message="Sign in again to sync and send. Your changes are safe on this phone."
+            action={{ label: 'Sign in', onPress: () => void requestSignIn('sync') }}
+          />
+        )}
+        {isSearching && (
+          <SearchField label="Search by title, occasion or place" value={query} onChangeText={setQuery} autoFocus />
+        )}
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Show"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.groups}
+        contentContainerStyle={styles.groupChips}
+      >
+        {GROUP_LABELS.map(([id, label]) => (
+          <Chip
+            key={id}
+            label={label}
+            count={matches[id].length}
+            isSelected={id === group}
+            onPress={() => selectGroup(id)}
+          />
+        ))}
+      </ScrollView>
+      <EventGrid
+        key={group}
+        events={matches[group]}
+        emptyView={<EmptyGroupView group={group} query={query} />}
+        onOpen={openEvent}
+        onOpenMenu={(event) => sheets.openSheet('menu', event)}
+        onReuse={(event) => sheets.openSheet('reuse', event)}
+      />
+      <EventSheets sheets={sheets} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  groups: { flexGrow: 0, flexShrink: 0 },
+  groupChips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});
