@@ -6,7 +6,6 @@ import asyncpg
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import make_url
-from sqlalchemy.dialects import postgresql
 
 from festoon.config import SERVER_DIRECTORY
 from festoon.db.engine import CONNECT_TIMEOUT_SECONDS, render_dsn
@@ -17,12 +16,12 @@ DEFAULT_DATABASE_URL = "postgresql://localhost/festoon"
 async def execute_on_server(database_url: str, statement_template: str) -> None:
     """Run `statement_template`, with the quoted database name for `{}`, from outside it."""
     url = make_url(database_url)
-    name = postgresql.dialect().identifier_preparer.quote_identifier(url.database or "")
     connection = await asyncpg.connect(
         render_dsn(url.set(database="postgres")), timeout=CONNECT_TIMEOUT_SECONDS
     )
     try:
-        await connection.execute(statement_template.format(name))
+        quoted_name = await connection.fetchval("SELECT quote_ident($1)", url.database)
+        await connection.execute(statement_template.format(quoted_name))
     finally:
         await connection.close()
 

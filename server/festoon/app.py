@@ -8,8 +8,10 @@ from festoon.config import Settings
 from festoon.context import create_app_context
 from festoon.middleware.error_handlers import add_error_handlers
 from festoon.middleware.requests import RequestMiddleware
+from festoon.routes import account_pages
 from festoon.routes.api import api_router
 from festoon.routes.guest_site import add_guest_site
+from festoon.services.jobs import run_scheduled_jobs
 from festoon.services.purchases import ReceiptVerifier
 
 
@@ -19,9 +21,9 @@ def create_app(settings: Settings, receipt_verifier: ReceiptVerifier) -> FastAPI
     @asynccontextmanager
     async def run_worker(_app: FastAPI) -> AsyncIterator[None]:
         async with context.change_listener.run_in_background():
-            yield
-        await context.engine.dispose()
-        await context.rate_limiter.engine.dispose()
+            with run_scheduled_jobs(context.session_factory, settings):
+                yield
+        await context.close_pools()
 
     app = FastAPI(
         lifespan=run_worker,
@@ -33,5 +35,6 @@ def create_app(settings: Settings, receipt_verifier: ReceiptVerifier) -> FastAPI
     app.add_middleware(RequestMiddleware)
     add_error_handlers(app)
     app.include_router(api_router)
+    app.include_router(account_pages.router)
     add_guest_site(app, settings)
     return app

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, field_validator
+from pydantic import Field, FilePath, HttpUrl, PostgresDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -32,9 +32,8 @@ class Settings(EnvironmentSettings):
     mail_from: str
 
     rate_limit_multiplier: int = Field(default=1, ge=1)
-    job_interval_seconds: float = Field(default=60, gt=0)
+    reminder_interval_seconds: float = Field(default=60, gt=0)
 
-    scenes_directory: Path = REPOSITORY_DIRECTORY / "scenes" / "dist"
     guest_page_directory: Path = REPOSITORY_DIRECTORY / "guest-page" / "dist"
 
     @field_validator("secret_key")
@@ -54,3 +53,17 @@ class Settings(EnvironmentSettings):
     def build_public_url(self, path: str) -> str:
         """Return the absolute URL of `path`, which starts with a slash."""
         return str(self.public_url).rstrip("/") + path
+
+
+class StoreSettings(EnvironmentSettings):
+    application_id: str = "com.festoon.app"
+    apple_root_certificate: FilePath | None = None
+    # App Review and TestFlight buy in the sandbox, against the production server.
+    apple_allow_sandbox: bool = True
+    google_license_key: str | None = None
+
+
+class ProcessSettings(EnvironmentSettings):
+    host: str = "127.0.0.1"
+    port: int = 8000
+    worker_count: int = Field(default=1, ge=1)

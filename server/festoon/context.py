@@ -1,3 +1,4 @@
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -20,6 +21,7 @@ class AppContext:
     session_factory: SessionFactory
     rate_limiter: RateLimiter
     change_listener: ChangeListener
+    close_pools: Callable[[], Awaitable[None]]
     verify_receipt: ReceiptVerifier
 
 
@@ -29,11 +31,19 @@ def create_app_context(settings: Settings, receipt_verifier: ReceiptVerifier) ->
     counter_engine = create_database_engine(
         database_url, pool_size=RATE_LIMIT_POOL_SIZE, autocommit=True
     )
+
+    async def close_pools() -> None:
+        await engine.dispose()
+        await counter_engine.dispose()
+
     return AppContext(
         settings=settings,
         engine=engine,
         session_factory=create_session_factory(engine),
         rate_limiter=RateLimiter(counter_engine, settings),
-        change_listener=ChangeListener(database_url),
+        # After a restart of PostgreSQL every pooled connection is dead. Replacing them here spares
+        # each request a ping.
+        change_listener=ChangeListener(database_url, on_reconnect=close_pools),
+        close_pools=close_pools,
         verify_receipt=receipt_verifier,
     )

@@ -60,7 +60,7 @@ def settings(database_url, running_inbox):
         public_url="https://festoon.example.com",
         rate_limit_multiplier=1,
         # Tests call the scheduled jobs themselves.
-        job_interval_seconds=ONE_DAY_SECONDS,
+        reminder_interval_seconds=ONE_DAY_SECONDS,
     )
 
 

@@ -15,8 +15,7 @@ def create_database_engine(
     database_url: str | URL, *, pool_size: int = 1, autocommit: bool = False
 ) -> AsyncEngine:
     return create_async_engine(
-        # The driver is set here because asyncpg, not SQLAlchemy, parses the URL: it understands
-        # libpq's parameters, such as `sslmode`.
+        # asyncpg parses the address, because SQLAlchemy does not pass on `sslmode` and the like.
         "postgresql+asyncpg://",
         connect_args={"dsn": render_dsn(database_url), "timeout": CONNECT_TIMEOUT_SECONDS},
         pool_size=pool_size,

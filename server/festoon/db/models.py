@@ -159,7 +159,6 @@ class Guest(Base):
 
     reminder_mailed_at: Mapped[datetime | None]
     reminder_retry_at: Mapped[datetime | None]
-    reminder_opted_out_at: Mapped[datetime | None]
 
 
 class GuestToken(Base):
@@ -231,6 +230,14 @@ class SentRecord(Base):
     is_group_text: Mapped[bool]
     created_at: Mapped[datetime]
     undone_at: Mapped[datetime | None]
+
+
+class ReminderOptOut(Base):
+    """An address that gets no reminder mail for any event. It outlives the guest, so is hashed."""
+
+    __tablename__ = "reminder_opt_outs"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
 
 
 class ThankYou(Base):

@@ -1,7 +1,7 @@
 import logging
 import secrets
+import socket
 import time
-import traceback
 
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -9,6 +9,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from festoon.errors import ApiError, UnavailableError
+from festoon.log_format import format_exception_without_values
 from festoon.middleware.error_handlers import create_error_response
 
 logger = logging.getLogger("festoon.requests")
@@ -20,6 +21,8 @@ DEFAULT_HEADERS = {
     "X-Content-Type-Options": "nosniff",
     "X-Frame-Options": "DENY",
 }
+# Connection exception, insufficient resources and operator intervention.
+OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
 
 
 class InternalError(ApiError):
@@ -29,16 +32,12 @@ class InternalError(ApiError):
 
 
 def is_database_outage(error: Exception) -> bool:
-    if isinstance(error, DBAPIError):
-        return error.connection_invalidated
-    return isinstance(error, OSError | PoolTimeoutError)
-
-
-def format_exception_without_values(error: BaseException) -> str:
-    """Format the type and stack only: PostgreSQL's and SMTP's messages quote the user's data."""
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    cause = f" from {type(error.__cause__).__name__}" if error.__cause__ else ""
-    return f"{type(error).__name__}{cause}\n{stack}"
+    if isinstance(error, DBAPIError) and error.connection_invalidated:
+        return True
+    sqlstate = getattr(getattr(error, "orig", error), "sqlstate", None) or ""
+    return sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES) or isinstance(
+        error, ConnectionError | TimeoutError | socket.gaierror | PoolTimeoutError
+    )
 
 
 class RequestMiddleware:

@@ -70,6 +70,13 @@ async def discard_incoming_messages(websocket: WebSocket) -> None:
         await receive_text(websocket)
 
 
+def may_follow_revocation(message: LiveChange | LiveReady | LivePing) -> bool:
+    """Revoking a session is announced as a change of the account, which a gap can hide."""
+    if isinstance(message, LiveChange):
+        return message.subject is ChangeSubject.ACCOUNT
+    return isinstance(message, LiveReady)
+
+
 async def send_messages(websocket: WebSocket, token: str, queue: MessageQueue) -> None:
     while True:
         message: LiveChange | LiveReady | LivePing
@@ -77,7 +84,6 @@ async def send_messages(websocket: WebSocket, token: str, queue: MessageQueue) -
             message = await asyncio.wait_for(queue.get(), PING_INTERVAL_SECONDS)
         except TimeoutError:
             message = LivePing(type="ping")
-        if isinstance(message, LiveChange) and message.subject is ChangeSubject.ACCOUNT:
-            # Revoking a session is announced as a change of the account.
+        if may_follow_revocation(message):
             await get_user_id(get_app_context(websocket), token)
         await websocket.send_text(message.model_dump_json())

@@ -1,5 +1,5 @@
 from sqlalchemy import ColumnElement, func, or_, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.db.models import Event, Guest, Reply, ThankYou
@@ -16,7 +16,7 @@ IS_YES = Reply.status == ReplyStatus.YES
 WAS_REACHED = or_(
     Guest.sent_at.is_not(None), Guest.opened_at.is_not(None), Reply.status.is_not(None)
 )
-ATTENDEE_NAMES = array_agg(aggregate_order_by(Guest.name, Guest.position)).filter(IS_YES)
+ATTENDEE_NAMES = func.array_agg(aggregate_order_by(Guest.name, Guest.position)).filter(IS_YES)
 GUEST_TOTALS = (
     select(
         func.count().label("guest_count"),

@@ -10,14 +10,7 @@ from festoon.services.guests import get_guest, raise_guests_revision
 from festoon.services.reply_writes import release_claims
 from festoon.services.sent_records import refresh_sent_state
 
-FILLED_COLUMN_NAMES = (
-    "phone",
-    "email",
-    "note",
-    "opened_at",
-    "reminder_mailed_at",
-    "reminder_opted_out_at",
-)
+FILLED_COLUMN_NAMES = ("phone", "email", "note", "opened_at", "reminder_mailed_at")
 
 
 async def merge_guest(

@@ -1,7 +1,7 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
@@ -33,7 +33,9 @@ def enqueue_message(queue: MessageQueue, message: LiveChange | LiveReady) -> Non
 class ChangeListener:
     """A worker's one LISTEN connection, fanned out to its WebSockets by owner."""
 
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, on_reconnect: Callable[[], Awaitable[None]]) -> None:
+        self._on_reconnect = on_reconnect
+        self._has_connected = False
         self._dsn = render_dsn(database_url)
         self._queues: defaultdict[UUID, set[MessageQueue]] = defaultdict(set)
         self._is_listening = False
@@ -76,7 +78,9 @@ class ChangeListener:
         try:
             connection.add_termination_listener(lambda _connection: disconnected.set())
             await connection.add_listener(CHANGES_CHANNEL, self._dispatch_change)
-            self._is_listening = True
+            if self._has_connected:
+                await self._on_reconnect()
+            self._has_connected = self._is_listening = True
             for queues in self._queues.values():
                 for queue in queues:
                     enqueue_message(queue, READY)

@@ -2,6 +2,7 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
@@ -16,6 +17,8 @@ from festoon.templating import render_template
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
+# Headers added with `set_raw` are then sent as they are.
+MAIL_POLICY = policy.default.clone(refold_source="none", cte_type="7bit")
 
 
 class MailDeliveryError(UnavailableError):
@@ -32,7 +35,7 @@ def create_mail(
     # A line break in a host's title must not start a new header.
     subject = " ".join(subject.split())
 
-    mail = EmailMessage()
+    mail = EmailMessage(MAIL_POLICY)
     mail["From"] = settings.mail_from
     mail["To"] = Address(username=address.local_part, domain=address.ascii_domain)
     mail["Subject"] = subject

@@ -1,3 +1,6 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -11,6 +14,9 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
+# One photo at a time: a large PNG takes 200 MB to decode.
+photo_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")
+
 
 @dataclass(frozen=True)
 class EncodedPhoto:
@@ -19,13 +25,17 @@ class EncodedPhoto:
     height: int
 
 
+async def encode_photo_in_thread(upload: bytes) -> EncodedPhoto:
+    return await asyncio.get_running_loop().run_in_executor(photo_executor, encode_photo, upload)
+
+
 def encode_photo(upload: bytes) -> EncodedPhoto:
     """Return an upright sRGB JPEG within the size limit and without any metadata."""
     try:
         pixels = decode_pixels(upload)
     except Image.DecompressionBombError as error:
         raise create_pixel_count_error() from error
-    except (OSError, ValueError, SyntaxError, ImageCms.PyCMSError) as error:
+    except (OSError, ValueError, SyntaxError) as error:
         raise InvalidInputError(
             {"body": "That file isn't a photo we can read. Use a JPEG, PNG or WebP."},
             code="invalid_photo",
@@ -40,22 +50,26 @@ def encode_photo(upload: bytes) -> EncodedPhoto:
 
 
 def decode_pixels(upload: bytes) -> Image.Image:
-    with Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS) as image:
-        if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT:
-            raise create_pixel_count_error()
-        scale = min(1.0, limits.PHOTO_LONG_EDGE_PIXELS / max(image.size))
-        # A JPEG then decodes at a reduced scale, which bounds the worker's memory.
-        image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-        icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-        ImageOps.exif_transpose(image, in_place=True)
-        pixels = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
+    if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT:
+        raise create_pixel_count_error()
+    if image.mode not in ("RGB", "RGBA"):
+        image = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    # Resizing before anything else lets a JPEG decode at a reduced scale, in far less memory.
+    image.thumbnail(
+        (limits.PHOTO_LONG_EDGE_PIXELS, limits.PHOTO_LONG_EDGE_PIXELS), reducing_gap=1.5
+    )
+    ImageOps.exif_transpose(image, in_place=True)
+    convert_to_srgb(image)
+    return image
 
-    pixels.thumbnail((limits.PHOTO_LONG_EDGE_PIXELS, limits.PHOTO_LONG_EDGE_PIXELS))
-    if icc_profile:
-        # Phones shoot in Display P3, which looks washed out once its profile is removed.
-        source_profile = ImageCms.ImageCmsProfile(BytesIO(icc_profile))
-        ImageCms.profileToProfile(pixels, source_profile, SRGB_PROFILE, inPlace=True)
-    return pixels
+
+def convert_to_srgb(image: Image.Image) -> None:
+    """Phones shoot in Display P3, which looks washed out once its profile is removed."""
+    if icc_profile := image.info.get("icc_profile"):
+        # A damaged profile, or one for another color mode, is no reason to refuse the photo.
+        with suppress(ImageCms.PyCMSError):
+            ImageCms.profileToProfile(image, BytesIO(icc_profile), SRGB_PROFILE, inPlace=True)
 
 
 def create_pixel_count_error() -> InvalidInputError:

@@ -10,6 +10,8 @@ from festoon.errors import ApiError, ConflictError
 from festoon.services.documents import lock_user
 from festoon.services.sessions import notify_account_change
 
+UNLOCK_PRODUCT_ID = "unlock_all"
+
 # Takes the store's name and its receipt; returns the transaction ID or raises InvalidReceiptError.
 ReceiptVerifier = Callable[[str, str], str]
 

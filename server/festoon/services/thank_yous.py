@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -12,7 +11,7 @@ from festoon.enums import EventStatus
 from festoon.errors import ConflictError, NotFoundError, PlanLimitError
 from festoon.schemas import thank_yous as schemas
 from festoon.services.event_status import get_event_status
-from festoon.services.photos import encode_photo
+from festoon.services.photos import encode_photo_in_thread
 
 
 async def load_photos(session: AsyncSession, event: Event) -> Sequence[ThankYouPhoto]:
@@ -75,7 +74,7 @@ async def add_photo(
             f"A thank-you card holds {limits.MAX_PHOTO_COUNT} photos.", code="too_many_photos"
         )
 
-    encoded = await asyncio.to_thread(encode_photo, upload)
+    encoded = await encode_photo_in_thread(upload)
     photo = ThankYouPhoto(
         event_id=event.id,
         id=photo_id,

@@ -26,6 +26,11 @@ def upgrade() -> None:
         prefixes=["UNLOGGED"],
     )
     op.create_table(
+        "reminder_opt_outs",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_reminder_opt_outs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -172,7 +177,6 @@ def upgrade() -> None:
         sa.Column("thanked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reminder_mailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reminder_retry_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reminder_opted_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_guests_events"), ondelete="CASCADE"
         ),
@@ -349,5 +353,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_events_owner_id"), table_name="events")
     op.drop_table("events")
     op.drop_table("users")
+    op.drop_table("reminder_opt_outs")
     op.drop_table("rate_limit_counters")
     op.drop_table("magic_codes")

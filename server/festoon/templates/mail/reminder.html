@@ -1,5 +1,5 @@
 {% extends "mail/layout.html" %}
-{% block heading %}{{ event.title }}{% endblock %}
+{% block heading %}{{ title }}{% endblock %}
 {% block content %}
 <p style="margin:0 0 20px">Hi <bdi>{{ guest_name }}</bdi>, it’s nearly here, and <bdi>{{ host_name }}</bdi> would love to know if you can make it.</p>
 <p style="margin:0;color:#ABA198;font-size:11px;letter-spacing:1px">WHEN</p>
