@@ -3,7 +3,6 @@
 import string
 from collections.abc import AsyncIterator
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
@@ -11,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from festoon.routes.dependencies import get_app_context
 from festoon.routes.page_response import render_page
+from festoon.routes.thank_yous import JPEG_CONTENT, PhotoId
 from festoon.schemas.errors import document_errors
 from festoon.schemas.guest_page import DishAvailability
 from festoon.services.guest_page import queries
@@ -131,11 +131,11 @@ async def get_calendar_file(
 
 
 @router.get(
-    "/g/{token}/photos/{photo_id}",
+    "/g/{token}/photos/{photoId}",
     response_class=Response,
-    responses={200: {"content": {"image/jpeg": {}}}, **document_errors(404, 410)},
+    responses={200: {"content": JPEG_CONTENT}, **document_errors(404, 410)},
 )
-async def get_guest_photo(token: str, photo_id: UUID, connection: ReadConnectionDep) -> Response:
+async def get_guest_photo(token: str, photo_id: PhotoId, connection: ReadConnectionDep) -> Response:
     view = await queries.load_guest_view(connection, token)
     headers = {"Cache-Control": "private, max-age=3600", "X-Robots-Tag": "noindex"}
     jpeg = await load_photo(connection, view, photo_id)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Text, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.db.models import Event, GuestToken
@@ -11,7 +11,7 @@ from festoon.errors import ConflictError, GoneError
 from festoon.services.event_status import has_event_ended
 from festoon.services.tokens import is_link_token
 
-TOKEN = bindparam("token")
+TOKEN = bindparam("token", type_=Text)
 HAS_LINKS = Event.links_issued_at.is_not(None)
 MATCHES_GUEST_TOKEN = and_(GuestToken.token == TOKEN, HAS_LINKS)
 MATCHES_GROUP_TOKEN = and_(Event.group_token == TOKEN, Event.group_link_enabled, HAS_LINKS)

@@ -30,7 +30,8 @@ def get_greeting_name(name: str) -> str:
     first_word = next(iter(full_name.split()), "")
     is_first_name = (
         len(first_word) > 1
-        and first_word.isalpha()
+        and first_word[0].isalpha()
+        and not first_word.endswith(".")
         and first_word.lower() not in NAME_PREFIXES
         and not SEVERAL_PEOPLE.search(full_name)
     )

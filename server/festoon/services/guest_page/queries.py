@@ -40,6 +40,12 @@ EVENT_COLUMNS = [getattr(Event, field.name) for field in fields(EventView)]
 OtherGuest = aliased(Guest)
 OtherReply = aliased(Reply)
 IS_ATTENDING = and_(OtherReply.event_id == Event.id, OtherReply.status == ReplyStatus.YES)
+# A sent record can arrive after its mail has, and a texted guest can be reminded by mail.
+MAY_HAVE_BEEN_EMAILED = Guest.email.is_not(None) & (
+    Guest.sent_via.is_distinct_from(SentVia.SMS)
+    | (Guest.reminder_count > 0)
+    | Guest.reminder_mailed_at.is_not(None)
+)
 
 
 def aggregate_rows(*columns: Any, order_by: list[Any]) -> ColumnElement[Any]:  # noqa: ANN401
@@ -119,8 +125,7 @@ SELECT_GUEST_VIEW = (
         Guest.note,
         Guest.source,
         Guest.opened_at,
-        Guest.sent_via,
-        Guest.email.is_not(None).label("has_email"),
+        MAY_HAVE_BEEN_EMAILED.label("may_have_been_emailed"),
         Reply.status,
         Reply.party_size,
         Reply.companion_names,
@@ -194,8 +199,7 @@ def create_guest_view(row: Row[*tuple[Any, ...]]) -> GuestView:
         greeting_name=get_greeting_name(row.name),
         note="" if is_matched_by_number else row.note.strip(),
         has_opened=row.opened_at is not None,
-        # The sent record can arrive after the mail has.
-        may_be_invited_by_email=row.has_email and row.sent_via in (SentVia.EMAIL, None),
+        may_have_been_emailed=row.may_have_been_emailed,
         needs_own_link=is_matched_by_number or row.source is GuestSource.GROUP,
         reply=reply,
         dishes=[create_dish_view(*columns) for columns in row.dishes or []],

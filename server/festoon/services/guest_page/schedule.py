@@ -43,6 +43,19 @@ def format_end(start: datetime, end: datetime, current_year: int) -> str:
     return format_time(end) if is_same_night else format_date_and_time(end, current_year)
 
 
+def get_utc_offset(value: datetime) -> timedelta:
+    return value.utcoffset() or timedelta()
+
+
+def get_zone_name(value: datetime) -> str:
+    """Compares offsets, because Ireland's `dst()` is nonzero in winter and would swap its names."""
+    winter_offset = min(get_utc_offset(value.replace(month=month, day=1)) for month in (1, 7))
+    is_daylight = get_utc_offset(value) > winter_offset
+    return get_timezone_name(
+        value, locale=LOCALE, zone_variant="daylight" if is_daylight else "standard"
+    )
+
+
 # Babel's formatting is slow, and all guests of an event share the result.
 @lru_cache(maxsize=1024)
 def format_schedule(
@@ -52,12 +65,12 @@ def format_schedule(
     start = start_at.astimezone(zone)
     return Schedule(
         start_iso=start.isoformat(timespec="seconds"),
-        utc_offset_minutes=(start.utcoffset() or timedelta()) // timedelta(minutes=1),
+        utc_offset_minutes=get_utc_offset(start) // timedelta(minutes=1),
         card_line=f"{format_pattern(start, 'EEE, MMM d')} · {format_time(start)}",
         full_date=format_pattern(start, "MMMM d, y"),
         start=format_date_and_time(start, current_year),
         short_start=f"{format_pattern(start, 'EEE, MMMM d')} at {format_time(start)}",
         end=format_end(start, end_at.astimezone(zone), current_year) if end_at else None,
-        zone_name=get_timezone_name(start, locale=LOCALE),
+        zone_name=get_zone_name(start),
         zone_abbreviation=start.strftime("%Z" if start.strftime("%Z").isalpha() else "GMT%Z"),
     )

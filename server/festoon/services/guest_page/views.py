@@ -89,7 +89,7 @@ class GuestView:
     greeting_name: str
     note: str
     has_opened: bool
-    may_be_invited_by_email: bool
+    may_have_been_emailed: bool
     # The guest came through a shared link, so no message of theirs holds this one.
     needs_own_link: bool
     reply: ReplyView | None
