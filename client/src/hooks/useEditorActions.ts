@@ -7,10 +7,11 @@ import { getDraftError, getIssuedEventError } from '@/lib/editor/eventErrors';
 import { describeLogisticsChange } from '@/lib/editor/guestUpdate';
 import { confirm } from '@/store/confirm';
 import { discardHeldEdits, eventStore, getEventFields, keepDraft, saveHeldEdits } from '@/store/events';
+import { guestUpdateStore } from '@/store/guestUpdates';
 import { showToast } from '@/store/toast';
 import { syncEvent } from '@/sync/syncRun';
 
-import { openSend } from './sendNavigation';
+import { offerGuestUpdate } from './offerGuestUpdate';
 
 export interface EditorActions {
   /** True when the event's links are issued and it has edits that guests do not see yet. */
@@ -24,16 +25,6 @@ export interface EditorActions {
 function showError(message: string): void {
   getDeviceServices().haptics.playFeedback('error');
   showToast(message, { tone: 'error' });
-}
-
-async function offerGuestUpdate(eventId: string, changeDescription: string): Promise<void> {
-  const isAccepted = await confirm({
-    title: 'Tell your guests?',
-    message: `The invitation now shows the new ${changeDescription}. Guests who already opened it won’t know unless you tell them.`,
-    confirmLabel: 'Tell your guests',
-    cancelLabel: 'Not now',
-  });
-  if (isAccepted) openSend(eventId, 'update');
 }
 
 export function useEditorActions(eventId: string): EditorActions {
@@ -54,13 +45,14 @@ export function useEditorActions(eventId: string): EditorActions {
     const validationError = getIssuedEventError(document.heldEdits);
     if (validationError) return showError(validationError);
 
-    const changeDescription = describeLogisticsChange(document.base.content, document.heldEdits);
     const hasInvitedGuests = document.base.metadata?.status !== 'draft';
+    const changeDescription = hasInvitedGuests && describeLogisticsChange(document.base.content, document.heldEdits);
     saveHeldEdits(eventId);
     setIsSaving(true);
     try {
       await syncEvent(eventId);
     } catch (error) {
+      if (changeDescription) guestUpdateStore.setRecord(eventId, changeDescription);
       if (error instanceof OfflineError) showToast('Guests will see your changes once you’re back online.');
       else showError(getErrorMessage(error));
       return;
@@ -69,7 +61,7 @@ export function useEditorActions(eventId: string): EditorActions {
     }
 
     getDeviceServices().haptics.playFeedback('success');
-    if (changeDescription && hasInvitedGuests) await offerGuestUpdate(eventId, changeDescription);
+    if (changeDescription) await offerGuestUpdate(eventId, changeDescription);
     else showToast('Guests now see your changes', { tone: 'success' });
   }
 

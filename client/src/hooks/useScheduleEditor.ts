@@ -38,7 +38,8 @@ interface DayRequest {
   timeZone: string;
 }
 
-async function pickDay({ title, day, minimumDay, timeZone }: DayRequest): Promise<string | null> {
+/** Resolves with the chosen YYYY-MM-DD day, or with null when the host cancels. */
+export async function pickDay({ title, day, minimumDay, timeZone }: DayRequest): Promise<string | null> {
   const date = await getDeviceServices().dateTimePicker.pickDateTime({
     mode: 'date',
     title,

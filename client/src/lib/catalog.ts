@@ -1,4 +1,4 @@
-import { occasions, type Design, type Occasion } from '@festoon/scenes/catalog';
+import { occasions, type Design, type Occasion, type OccasionGroup } from '@festoon/scenes/catalog';
 
 import { countDaysBetween } from './dates/wallClock';
 import { normalizeSearchText } from './search';
@@ -8,6 +8,10 @@ const UPCOMING_OCCASION_COUNT = 6;
 /** An occasion in season ranks like a holiday this many days away. */
 const IN_SEASON_DAY_COUNT = 14;
 
+/** Holidays come last, since "Coming up" already shows the next ones. */
+const GROUP_RANKS: Record<OccasionGroup, number> = { milestone: 0, 'get-together': 1, holiday: 2 };
+
+const listedOccasions = [...occasions].sort((first, second) => GROUP_RANKS[first.group] - GROUP_RANKS[second.group]);
 const occasionsById = new Map(occasions.map((occasion) => [occasion.id, occasion]));
 const designsById = new Map(occasions.flatMap(({ designs }) => designs.map((design) => [design.id, design])));
 
@@ -71,7 +75,7 @@ export function searchOccasions(query: string): Occasion[] {
     const words = splitWords(text);
     return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
   };
-  const nameMatches = occasions.filter(({ name }) => matchesQuery(name));
-  const keywordMatches = occasions.filter(({ name, keywords }) => matchesQuery([name, ...keywords].join(' ')));
+  const nameMatches = listedOccasions.filter(({ name }) => matchesQuery(name));
+  const keywordMatches = listedOccasions.filter(({ name, keywords }) => matchesQuery([name, ...keywords].join(' ')));
   return [...new Set([...nameMatches, ...keywordMatches])];
 }

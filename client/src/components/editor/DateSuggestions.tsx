@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
@@ -27,13 +27,7 @@ export function DateSuggestions({ eventId, schedule, now }: DateSuggestionsProps
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.carousel}
-      contentContainerStyle={styles.suggestions}
-    >
+    <View style={styles.suggestions}>
       {suggestions.map((suggestion) => {
         const dateTime = formatShortDateTime(suggestion.startAt, schedule.timezone);
         return (
@@ -50,14 +44,15 @@ export function DateSuggestions({ eventId, schedule, now }: DateSuggestionsProps
           </Pressable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: { marginHorizontal: -spacing.lg, marginBottom: spacing.md },
-  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
   suggestion: {
+    flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,

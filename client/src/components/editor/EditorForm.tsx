@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/spacing';
 import type { TitleLayout } from '@/lib/editor/editorLayout';
 
+import { EditorSyncNotice } from './EditorSyncNotice';
+import { GuestUpdateNotice } from './GuestUpdateNotice';
 import { MessageField } from './MessageField';
 import { OptionsCard } from './OptionsCard';
 import { PlaceField } from './PlaceField';
@@ -33,15 +35,20 @@ export function EditorForm({
   const columnStyle = [styles.stack, hasTwoColumns && styles.fill];
   return (
     <View style={styles.stack}>
+      <EditorSyncNotice eventId={eventId} section="top" />
+      <GuestUpdateNotice eventId={eventId} />
       <TitleSection eventId={eventId} occasion={occasion} layout={titleLayout} isCardPlaying={isCardPlaying} />
       <PlanHint eventId={eventId} />
       <View style={groupStyle}>
         <View style={columnStyle}>
           <ScheduleCard eventId={eventId} />
+          <EditorSyncNotice eventId={eventId} section="startAt" />
         </View>
         <View style={columnStyle}>
           <PlaceField eventId={eventId} />
+          <EditorSyncNotice eventId={eventId} section="place" />
           <MessageField eventId={eventId} suggestedMessages={occasion.suggestedMessages} />
+          <EditorSyncNotice eventId={eventId} section="message" />
         </View>
       </View>
       <View style={groupStyle}>

@@ -3,13 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { PreviewPane } from '@/components/preview/PreviewPane';
 import { PreviewSheet } from '@/components/preview/PreviewSheet';
-import { SyncProblemNotice } from '@/components/sync/SyncProblemNotice';
 import { Screen } from '@/components/ui/Screen';
 import { sizes } from '@/constants/spacing';
 import { useEventOccasion } from '@/hooks/useEventOccasion';
 import { useLayoutMode } from '@/hooks/useLayoutMode';
 import { getEditorLayout } from '@/lib/editor/editorLayout';
-import { eventStore } from '@/store/events';
 
 import { EditorFooter } from './EditorActions';
 import { EditorForm } from './EditorForm';
@@ -36,7 +34,6 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
       header={<EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={deviceName} />}
       footer={!layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
     >
-      <SyncProblemNotice store={eventStore} id={eventId} />
       <EditorForm
         eventId={eventId}
         occasion={occasion}

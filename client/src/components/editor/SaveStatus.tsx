@@ -20,7 +20,7 @@ interface SaveStatusProps {
 }
 
 export function SaveStatus({ eventId, deviceName }: SaveStatusProps): ReactElement | null {
-  const { status } = useSyncState(eventStore, eventId);
+  const { status, conflict } = useSyncState(eventStore, eventId);
   const isUntouched = eventStore.useRecords(({ [eventId]: document }) => !document || isUntouchedDraft(document));
   if (isUntouched) return null;
 
@@ -30,7 +30,8 @@ export function SaveStatus({ eventId, deviceName }: SaveStatusProps): ReactEleme
     savedOnDevice: { icon: Smartphone, label: `Saved on this ${deviceName}` },
     refused: { icon: CircleAlert, label: `Only on this ${deviceName}` },
     held: { icon: EyeOff, label: 'Not shared yet' },
-  }[status];
+    conflict: { icon: CircleAlert, label: 'Choose a version' },
+  }[conflict ? 'conflict' : status];
 
   return (
     <View testID="save-status" style={styles.status}>

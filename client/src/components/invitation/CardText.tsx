@@ -15,10 +15,11 @@ interface CardTextProps {
 }
 
 // Sizes are in canvas units.
-const TITLE = { maxFontSize: 98, lineHeightRatio: 1.1 };
-const CAPTION = { maxFontSize: 31, lineHeightRatio: 1.4, letterSpacing: 0.12 };
+const TITLE = { maxFontSize: 94, lineHeightRatio: 1.1 };
+const CAPTION = { maxFontSize: 29, lineHeightRatio: 1.4, letterSpacing: 0.12 };
 const GLYPH_OVERHANG_RATIO = 0.2;
-const CAPTION_HEIGHT = 44;
+const CAPTION_HEIGHT = 41;
+const CAPTION_GAP = 8;
 const CAPTION_BOUNDS = { width: TITLE_ZONE.width, height: CAPTION_HEIGHT };
 
 function collapseWhitespace(text: string): string {
@@ -28,7 +29,10 @@ function collapseWhitespace(text: string): string {
 /** The text is part of the picture and must stay inside the title zone, so it ignores the system font scale. */
 export function CardText({ design, scale, eyebrow, title, line }: CardTextProps): ReactElement {
   const captionCount = [eyebrow, line].filter(Boolean).length;
-  const titleBounds = { width: TITLE_ZONE.width, height: TITLE_ZONE.height - captionCount * CAPTION_HEIGHT };
+  const titleBounds = {
+    width: TITLE_ZONE.width,
+    height: TITLE_ZONE.height - captionCount * (CAPTION_HEIGHT + CAPTION_GAP),
+  };
   const titleText = collapseWhitespace(title);
   const titleSize = fitFontSize(titleText, { ...TITLE, bounds: titleBounds }) * scale;
   const titleStyle = {
@@ -62,6 +66,7 @@ export function CardText({ design, scale, eyebrow, title, line }: CardTextProps)
     top: TITLE_ZONE.y * scale,
     width: TITLE_ZONE.width * scale,
     height: TITLE_ZONE.height * scale,
+    gap: CAPTION_GAP * scale,
   };
   return (
     <View testID="card-title-zone" style={[styles.zone, zoneStyle]}>

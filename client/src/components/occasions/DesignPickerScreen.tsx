@@ -33,6 +33,8 @@ interface DesignPickerScreenProps {
 /** Leaves room for the cards that show behind the top one. */
 const DECK_FILL = { width: 0.8, height: 0.9 };
 const MAX_CARD_WIDTH = 560;
+/** A landscape window lower than this has no room for the controls below the deck. */
+const MIN_COLUMN_HEIGHT = 600;
 
 export function DesignPickerScreen({ occasion, eventId }: DesignPickerScreenProps): ReactElement {
   const { designs } = occasion;
@@ -46,7 +48,7 @@ export function DesignPickerScreen({ occasion, eventId }: DesignPickerScreenProp
   const topInset = useSafeAreaInsets().top;
   const bottomMargin = useBottomMargin();
   const [deckSize, handleDeckLayout] = useMeasuredSize();
-  const isSideBySide = mode === 'book' || (mode !== 'tabletop' && width > height);
+  const isSideBySide = mode === 'book' || (mode !== 'tabletop' && width > height && height < MIN_COLUMN_HEIGHT);
   const uprightStyle = mode === 'tabletop' && fold && { height: fold.bounds.y - topInset - sizes.header };
   const deckBounds = { width: deckSize.width * DECK_FILL.width, height: deckSize.height * DECK_FILL.height };
   const cardWidth = Math.min(MAX_CARD_WIDTH, getFittingWidth(deckBounds, CARD_ASPECT_RATIO));

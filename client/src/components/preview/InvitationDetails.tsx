@@ -35,7 +35,7 @@ export function InvitationDetails({ eventId, occasion, showsTitle }: InvitationD
   const dateTime =
     startAt === null
       ? 'Date to come'
-      : `${formatLongDate(startAt, timezone)} at ${formatTimeRange(startAt, endAt, timezone)}${zoneSuffix}`;
+      : `${formatLongDate(startAt, timezone)}\n${formatTimeRange(startAt, endAt, timezone)}${zoneSuffix}`;
   const dishNames = event.potluck ? event.dishes.map(({ name }) => name).join(', ') : '';
 
   return (
@@ -49,9 +49,9 @@ export function InvitationDetails({ eventId, occasion, showsTitle }: InvitationD
       <View style={styles.lines}>
         <DetailLine icon={Calendar} iconColor={occasion.accent} text={dateTime} />
         {place !== '' && <DetailLine icon={MapPin} iconColor={occasion.accent} text={place} />}
-        {dishNames !== '' && <DetailLine icon={Utensils} iconColor={occasion.accent} text={`Potluck: ${dishNames}`} />}
       </View>
       {message !== '' && <Text variant="invitationBody">{message}</Text>}
+      {dishNames !== '' && <DetailLine icon={Utensils} iconColor={occasion.accent} text={`Potluck: ${dishNames}`} />}
     </View>
   );
 }

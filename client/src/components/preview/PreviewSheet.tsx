@@ -18,7 +18,7 @@ interface PreviewSheetProps {
   onClose: () => void;
 }
 
-const WINDOW_HEIGHT_RATIO = 0.68;
+const WINDOW_HEIGHT_RATIO = 0.75;
 
 export function PreviewSheet({ eventId, occasion, isOpen, onClose }: PreviewSheetProps): ReactElement {
   const { width, height } = useWindowDimensions();

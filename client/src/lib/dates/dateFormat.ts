@@ -15,6 +15,10 @@ export interface DateFormat {
   formatShortDate: InstantFormatter;
   /** "Saturday, July 17" */
   formatLongDate: InstantFormatter;
+  /** "Sat" */
+  formatWeekday: InstantFormatter;
+  /** "Jul 17", never with the year. */
+  formatMonthDay: InstantFormatter;
   /** "6:00 PM" */
   formatTime: InstantFormatter;
   /** "6 PM", "6:30 PM" or "18:00" */
@@ -76,6 +80,10 @@ export function createDateFormat({ languageTag, uses24HourClock }: DateLocale): 
     formatShortDateTime,
     formatLongDateTime: (instant, timeZone) =>
       `${formatLongDate(instant, timeZone)} at ${formatShortTime(instant, timeZone)}`,
+    formatWeekday: (instant, timeZone) =>
+      formatWallClock(toWallClock(instant, timeZone), languageTag, { weekday: 'short' }),
+    formatMonthDay: (instant, timeZone) =>
+      formatWallClock(toWallClock(instant, timeZone), languageTag, { month: 'short', day: 'numeric' }),
     formatCardLine: (instant, timeZone) => {
       const date = formatWallClock(toWallClock(instant, timeZone), languageTag, MEDIUM_DATE);
       return `${date} · ${formatShortTime(instant, timeZone)}`;

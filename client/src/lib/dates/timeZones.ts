@@ -85,15 +85,17 @@ export function formatOffset(timeZone: string, instant: string | Date): string {
   return `GMT${offset > 0 ? '+' : '−'}${hours}${minutes > 0 ? `:${minutes}` : ''}`;
 }
 
-/** Returns the zones that match every word of `query`: the device's zone first, then the rest of its country. */
+/** Returns the zones that match every word of `query`: the device's, its country's, then the rest, nearest first. */
 export function searchTimeZones(query: string, deviceTimeZone: string): TimeZoneOption[] {
   const words = normalizeSearchText(query.replace(/[/_,]/g, ' ')).split(' ');
-  const deviceOption = findTimeZoneOption(deviceTimeZone);
+  const deviceOption = findTimeZoneOption(deviceTimeZone) ?? UTC_OPTION;
   const getRank = (option: TimeZoneOption): number => {
     if (option === deviceOption) return 0;
-    return option.countryCode === deviceOption?.countryCode ? 1 : 2;
+    return option.countryCode === deviceOption.countryCode ? 1 : 2;
   };
+  const getDistance = (option: TimeZoneOption): number =>
+    Math.abs(option.standardOffsetMinutes - deviceOption.standardOffsetMinutes);
   return getTimeZoneOptions()
     .filter(({ searchText }) => words.every((word) => ` ${searchText}`.includes(` ${word}`)))
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((first, second) => getRank(first) - getRank(second) || getDistance(first) - getDistance(second));
 }

@@ -11,8 +11,9 @@ export interface PreviewLayout {
 
 const MAX_DETAILS_WIDTH = 420;
 const MIN_DETAILS_WIDTH = 340;
-/** Below the card, this share of the height is left for the start of the details. */
-const DETAILS_HEIGHT_RATIO = 0.28;
+/** The height left below the card for the date, the place and the start of the message. */
+const DETAILS_HEIGHT = 220;
+const MIN_CARD_HEIGHT_RATIO = 0.6;
 
 /**
  * Arranges the card and the details in `bounds`: side by side when `bounds` is wider than tall. With `isSplitAtCenter`
@@ -20,10 +21,8 @@ const DETAILS_HEIGHT_RATIO = 0.28;
  */
 export function getPreviewLayout(bounds: Size, isSplitAtCenter = false): PreviewLayout {
   if (!isSplitAtCenter && bounds.width <= bounds.height) {
-    const cardWidth = getFittingWidth(
-      { ...bounds, height: bounds.height * (1 - DETAILS_HEIGHT_RATIO) },
-      CARD_ASPECT_RATIO,
-    );
+    const cardHeight = Math.max(bounds.height - DETAILS_HEIGHT, bounds.height * MIN_CARD_HEIGHT_RATIO);
+    const cardWidth = getFittingWidth({ ...bounds, height: cardHeight }, CARD_ASPECT_RATIO);
     const detailsWidth = Math.min(bounds.width, Math.max(cardWidth, MIN_DETAILS_WIDTH));
     return { isSideBySide: false, cardWidth, cardColumnWidth: cardWidth, detailsWidth };
   }

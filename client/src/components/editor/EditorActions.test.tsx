@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { setDevSettings } from '@test/device';
+import { pressButton, renderEditor, typeText, waitForSync } from '@test/editor';
+
+const renderSentEvent = () => renderEditor({ isSent: true, place: 'Home', guests: [{ name: 'Ann' }] });
+
+async function saveChanges() {
+  await pressButton('Save changes');
+  await waitForSync();
+}
+
+describe('an event whose links are issued', () => {
+  it('keeps an edit from guests until it is saved', async () => {
+    const { event } = await renderSentEvent();
+    typeText('Place', 'The park');
+    await waitForSync();
+    expect(event.fields.place).toBe('Home');
+    await saveChanges();
+    expect(event.fields.place).toBe('The park');
+  });
+
+  it('opens the update queue after a change of place', async () => {
+    const { view, event } = await renderSentEvent();
+    typeText('Place', 'The park');
+    await saveChanges();
+    await pressButton('Tell your guests');
+    expect(view.getPathnameWithParams()).toBe(`/event/${event.id}/send?kind=update`);
+  });
+
+  it('does not offer an update after a change of message', async () => {
+    await renderSentEvent();
+    typeText('Message', 'Bring a blanket');
+    await pressButton('Save changes');
+    expect(await screen.findByText('Guests now see your changes')).toBeOnTheScreen();
+    expect(screen.queryByText('Tell your guests?')).toBeNull();
+  });
+
+  it('keeps the offer of an update after an offline save', async () => {
+    await renderSentEvent();
+    setDevSettings({ network: 'offline' });
+    typeText('Place', 'The park');
+    await saveChanges();
+    expect(screen.getByText('Your guests haven’t been told about the new place.')).toBeOnTheScreen();
+  });
+
+  it('discards edits after confirmation', async () => {
+    await renderSentEvent();
+    typeText('Place', 'The park');
+    await pressButton('Discard');
+    await pressButton('Discard changes');
+    expect(screen.getByLabelText('Place')).toHaveDisplayValue('Home');
+  });
+
+  it('refuses to save an empty title', async () => {
+    const { event } = await renderSentEvent();
+    typeText('Title', ' ');
+    await pressButton('Save changes');
+    expect(screen.getByText('Your invitation needs a title.')).toBeOnTheScreen();
+    expect(event.fields.title).toBe('Summer cookout');
+  });
+});
