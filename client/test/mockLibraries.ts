@@ -13,6 +13,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock').bottomSheetMock);
+// Without an explicit mock, `jest.requireMock` would load a second instance that knows none of the stores.
+jest.mock('zustand');
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 // Jest has no layout engine, so FlashList would measure a height of 0 and render no rows.
