@@ -12,6 +12,7 @@ export const limits = {
   guestCount: 2000,
   listCount: 200,
   pastedTextLength: 2_000_000,
+  sendMessageLength: 400,
   groupTextRecipientCount: 10,
   freeGuestCount: 3,
   freeEventCount: 1,

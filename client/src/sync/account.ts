@@ -12,6 +12,7 @@ import { adoptSignedOutRecords, deleteOwnerRecords } from '@/store/recordStorage
 import { loadRecordStores } from '@/store/recordStore';
 import { expireSession, replaceToken, useSessionStore, type SessionAccount } from '@/store/session';
 
+import { listEventIdsWithSentChanges } from './sentRecords';
 import { runInSyncQueue } from './syncQueue';
 import { documentStores } from './syncRun';
 
@@ -47,8 +48,8 @@ export async function endSession(): Promise<void> {
 /** The number of events and lists with changes that signing out would lose. */
 export function countUnsyncedDocuments(): number {
   const documents = documentStores.flatMap((store) => store.listRecords() as SyncDocument<unknown, unknown>[]);
-  return new Set(documents.filter((document) => hasLocalEdits(document) || document.isDeleted).map(({ id }) => id))
-    .size;
+  const changedIds = documents.filter((document) => hasLocalEdits(document) || document.isDeleted).map(({ id }) => id);
+  return new Set([...changedIds, ...listEventIdsWithSentChanges()]).size;
 }
 
 async function switchAccount(account: SessionAccount | null, prepareStorage: () => Promise<void>): Promise<void> {

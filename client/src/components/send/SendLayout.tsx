@@ -1,0 +1,102 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { TextLink } from '@/components/ui/TextLink';
+import { sizes, spacing } from '@/constants/spacing';
+import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { getVisibleRange, type Recipient } from '@/lib/send/recipients';
+import type { QueueKey } from '@/store/sendQueues';
+
+import { SendFrame } from './SendFrame';
+
+interface SendLayoutProps {
+  queueKey: QueueKey;
+  summary: ReactNode;
+  groupLinkCard: ReactNode;
+  footer: ReactNode;
+  recipients: Recipient[];
+  currentIndex: number;
+  renderRecipient: ListRenderItem<Recipient>;
+}
+
+const COLLAPSED_ROW_COUNT = 3;
+
+const getRecipientKey = ({ id }: Recipient): string => id;
+
+/** Shows only the rows around the current guest until asked, so that the message and the group link stay in view. */
+function SingleColumn(props: SendLayoutProps): ReactElement {
+  const { queueKey, summary, groupLinkCard, footer, recipients, currentIndex, renderRecipient } = props;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <SendFrame queueKey={queueKey} isScrollable={false} footer={footer}>
+      <FlashList
+        data={isExpanded ? recipients : getVisibleRange(recipients, currentIndex, COLLAPSED_ROW_COUNT)}
+        keyExtractor={getRecipientKey}
+        renderItem={renderRecipient}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.listContent}
+        ListHeaderComponent={<View style={styles.summary}>{summary}</View>}
+        ListFooterComponent={
+          <View style={styles.listFooter}>
+            {recipients.length > COLLAPSED_ROW_COUNT && (
+              <TextLink
+                label={isExpanded ? 'Show fewer' : `Show all ${recipients.length.toLocaleString('en-US')} guests`}
+                onPress={() => setIsExpanded(!isExpanded)}
+              />
+            )}
+            {groupLinkCard}
+          </View>
+        }
+      />
+    </SendFrame>
+  );
+}
+
+/** Two equal columns, so that a vertical fold runs between them. */
+function TwoColumns({
+  queueKey,
+  summary,
+  groupLinkCard,
+  footer,
+  recipients,
+  renderRecipient,
+}: SendLayoutProps): ReactElement {
+  const bottomMargin = useBottomMargin();
+  return (
+    <SendFrame queueKey={queueKey} isScrollable={false} maxWidth={sizes.gridMaxWidth} contentStyle={styles.columns}>
+      <ScrollView
+        style={styles.column}
+        contentContainerStyle={[styles.listContent, styles.summary, { paddingBottom: bottomMargin }]}
+      >
+        {summary}
+        {groupLinkCard}
+      </ScrollView>
+      <View style={styles.column}>
+        <FlashList
+          data={recipients}
+          keyExtractor={getRecipientKey}
+          renderItem={renderRecipient}
+          contentContainerStyle={styles.listContent}
+        />
+        <View style={[styles.columnFooter, { paddingBottom: bottomMargin }]}>{footer}</View>
+      </View>
+    </SendFrame>
+  );
+}
+
+export function SendLayout(props: SendLayoutProps): ReactElement {
+  const { mode } = useLayoutMode();
+  return mode === 'tablet' || mode === 'book' ? <TwoColumns {...props} /> : <SingleColumn {...props} />;
+}
+
+const styles = StyleSheet.create({
+  listContent: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  summary: { gap: spacing.lg, paddingBottom: spacing.md },
+  listFooter: { gap: spacing.xxs, paddingTop: spacing.xxs },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  columnFooter: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+});

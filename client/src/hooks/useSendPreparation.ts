@@ -1,0 +1,116 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { ApiError, getErrorMessage, OfflineError } from '@/api/errors';
+import { getDeviceServices } from '@/device/services';
+import { getEventStatus } from '@/lib/events/eventStatus';
+import { describeDraftProblem } from '@/lib/send/readiness';
+import { getSavedContent } from '@/lib/sync/document';
+import type { UnlockReason } from '@/lib/unlockMessages';
+import { eventStore, keepDraft } from '@/store/events';
+import { getGuests } from '@/store/guests';
+import type { QueueKey } from '@/store/sendQueues';
+import { useSessionStore } from '@/store/session';
+import { type PreparedSend, prepareSend } from '@/sync/prepareSend';
+
+import { requestSignIn } from './requestSignIn';
+import { requestUnlock } from './requestUnlock';
+import { getAccount } from './useAccount';
+
+export type SendObstacle =
+  | { status: 'signedOut' | 'ended' | 'offline' | 'deleted' }
+  | { status: 'incomplete' | 'failed'; message: string }
+  | { status: 'locked'; reason: UnlockReason };
+
+type ReadyPreparation = { status: 'ready'; prepared: PreparedSend; canSendText: boolean };
+
+export type SendPreparation = { status: 'preparing' } | ReadyPreparation | SendObstacle;
+
+/** Lets Unlock open at once, before the host is asked to finish a draft that the free plan cannot send. */
+function isFreeEventUsed(eventId: string): boolean {
+  const sentEvents = eventStore.listRecords().filter(({ base, isDeleted }) => {
+    return !isDeleted && base.metadata !== null && base.metadata.status !== 'draft';
+  });
+  return getAccount()?.unlocked === false && sentEvents.length > 0 && sentEvents.every(({ id }) => id !== eventId);
+}
+
+function findLocalObstacle({ eventId, kind }: QueueKey): SendObstacle | null {
+  const document = eventStore.getRecord(eventId);
+  if (!document) return { status: 'deleted' };
+  const fields = getSavedContent(document);
+  const eventStatus = getEventStatus(document.base.metadata?.status ?? 'draft', fields, new Date());
+
+  if (eventStatus === 'past' && kind !== 'thankYou') return { status: 'ended' };
+  if (isFreeEventUsed(eventId)) return { status: 'locked', reason: { kind: 'events' } };
+  const message = eventStatus === 'draft' ? describeDraftProblem(fields, new Date()) : null;
+  if (message) return { status: 'incomplete', message };
+  return useSessionStore.getState().token === null ? { status: 'signedOut' } : null;
+}
+
+function toObstacle(error: unknown, eventId: string): SendObstacle {
+  if (error instanceof OfflineError) return { status: 'offline' };
+  if (!(error instanceof ApiError)) return { status: 'failed', message: getErrorMessage(error) };
+  switch (error.code) {
+    case 'unauthorized':
+      return { status: 'signedOut' };
+    case 'event_limit':
+      return { status: 'locked', reason: { kind: 'events' } };
+    case 'guest_limit':
+      return { status: 'locked', reason: { kind: 'guests', guestCount: getGuests(eventId).length } };
+    case 'event_incomplete':
+      return { status: 'incomplete', message: error.fields[0]?.message ?? error.message };
+    default:
+      return { status: 'failed', message: error.message };
+  }
+}
+
+async function tryPreparation(key: QueueKey): Promise<ReadyPreparation | SendObstacle> {
+  const obstacle = findLocalObstacle(key);
+  if (obstacle) return obstacle;
+  try {
+    keepDraft(key.eventId);
+    const prepared = await prepareSend(key);
+    return { status: 'ready', prepared, canSendText: await getDeviceServices().composer.canSendText() };
+  } catch (error) {
+    return toObstacle(error, key.eventId);
+  }
+}
+
+/** Opens sign-in or Unlock when the preparation needs it. Resolves to whether the host went through with it. */
+async function requestRemedy(preparation: SendPreparation): Promise<boolean> {
+  if (preparation.status === 'signedOut') return requestSignIn('send');
+  if (preparation.status === 'locked') return (await requestUnlock(preparation.reason)) === 'unlocked';
+  return false;
+}
+
+/** Takes an event from "the host pressed Send" to a queue with links, through sign-in and Unlock where needed. */
+export function useSendPreparation({ eventId, kind }: QueueKey): { preparation: SendPreparation; retry: () => void } {
+  const [preparation, setPreparation] = useState<SendPreparation>({ status: 'preparing' });
+  const [retryCount, setRetryCount] = useState(0);
+
+  const retry = useCallback(() => {
+    setPreparation({ status: 'preparing' });
+    setRetryCount((count) => count + 1);
+  }, []);
+
+  useEffect(() => {
+    let isCurrent = true;
+    async function runPreparation(): Promise<void> {
+      const result = await tryPreparation({ eventId, kind });
+      if (!isCurrent) return;
+      setPreparation(result);
+      if ((await requestRemedy(result)) && isCurrent) retry();
+    }
+    void runPreparation();
+    return () => {
+      isCurrent = false;
+    };
+  }, [eventId, kind, retry, retryCount]);
+
+  const isOffline = preparation.status === 'offline';
+  useEffect(
+    () => (isOffline ? getDeviceServices().network.subscribeToReconnect(retry) : undefined),
+    [isOffline, retry],
+  );
+
+  return { preparation, retry };
+}
