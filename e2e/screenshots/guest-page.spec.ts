@@ -33,11 +33,12 @@ async function savePages(page: Page, name: string, sizes: ('small' | 'tablet')[]
   for (const size of [...sizes, 'phone'] as const) {
     await page.setViewportSize(DEVICE_SIZES[size]);
     await page.evaluate(() => document.fonts.ready);
+    // From the bottom, the reply bar and the submit button do not lie across the middle of the picture.
+    await page.evaluate(() => scrollTo(0, document.body.scrollHeight));
+    await page.locator('.reply-bar').waitFor({ state: 'hidden' });
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, 'screenshots', `guest-page-${name}-${size}.png`),
       fullPage: true,
-      // A fixed bar would lie across the middle of a full-page picture.
-      style: '.reply-bar { display: none }',
     });
   }
 }

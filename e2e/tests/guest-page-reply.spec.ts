@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { submitReply } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
@@ -64,6 +66,34 @@ test('lowering and raising the party size keeps a typed name', async ({ openGues
   await page.getByRole('button', { name: 'Increase party size' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Name of guest 1' })).toHaveValue('Joel');
+});
+
+test('a reload before sending keeps the typed names and note', async ({ openGuestLink }) => {
+  const page = await openGuestLink((await createInvitation()).url);
+  await chooseAnswer(page, 'Yes');
+  await page.getByRole('button', { name: 'Increase party size' }).click();
+  await page.getByRole('textbox', { name: 'Name of guest 1' }).fill('Joel');
+  await page.getByRole('textbox', { name: 'Note to the host' }).fill('No nuts, please');
+
+  await page.reload();
+  await chooseAnswer(page, 'Yes');
+
+  await expect(page.getByRole('textbox', { name: 'Name of guest 1' })).toHaveValue('Joel');
+  await expect(page.getByRole('textbox', { name: 'Note to the host' })).toHaveValue('No nuts, please');
+});
+
+test('the submit button is on screen beside a long dish list', async ({ openGuestLink }) => {
+  const dishes = Array.from({ length: 30 }, (_, index) => ({
+    id: randomUUID(),
+    name: `Dish ${index}`,
+    quantityNeeded: 1,
+  }));
+  const page = await openGuestLink((await createInvitation({ dishes })).url);
+
+  await chooseAnswer(page, 'Yes');
+
+  await expect(page.getByRole('button', { name: 'Send reply' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: 'Yes' })).toBeInViewport();
 });
 
 test('a returning guest sees their answer and changes it', async ({ openGuestLink }) => {

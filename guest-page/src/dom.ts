@@ -21,3 +21,7 @@ export function cloneTemplate<T extends Element = HTMLElement>(selector: string)
 export function prefersReducedMotion(): boolean {
   return matchMedia('(prefers-reduced-motion: reduce)').matches;
 }
+
+export function getScrollBehavior(): ScrollBehavior {
+  return prefersReducedMotion() ? 'instant' : 'smooth';
+}

@@ -1,4 +1,4 @@
-import { getElement, getElements, prefersReducedMotion } from './dom';
+import { getElement, getElements, getScrollBehavior } from './dom';
 
 const STEP_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
@@ -16,8 +16,7 @@ export function setUpLightbox(dialog: HTMLDialogElement): void {
     }
   };
   const scrollByStep = (step: number): void => {
-    const behavior = prefersReducedMotion() ? 'instant' : 'smooth';
-    track.scrollTo({ left: (getIndex() + step) * track.clientWidth, behavior });
+    track.scrollTo({ left: (getIndex() + step) * track.clientWidth, behavior: getScrollBehavior() });
   };
 
   getElements('.print').forEach((link, index) =>

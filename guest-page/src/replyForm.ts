@@ -1,11 +1,13 @@
 import { api, ApiError, getResponseData, getTokenParams, type Schemas } from './api';
 import { showSavedReply } from './confirmation';
 import { applyAvailability, getDishRows, getSelectedClaims } from './dishes';
-import { cloneTemplate, getElement, getElements } from './dom';
+import { cloneTemplate, getElement, getElements, getScrollBehavior } from './dom';
 import { handleSubmit, showAlert } from './form';
-import { getStepperValue, setUpStepper } from './stepper';
+import { getStepperValue, setStepperValue, setUpStepper } from './stepper';
+import { readStoredValue, writeStoredValue } from './storage';
 
-type Reply = Schemas['ReplyFields'];
+type Reply = Required<Schemas['ReplyFields']>;
+type ReplyDetails = Omit<Reply, 'status'>;
 
 const REFUSED_CLAIM_CODES = ['already_covered', 'dish_removed'];
 
@@ -25,15 +27,31 @@ function updateCompanionInputs(form: HTMLFormElement): void {
   getElements('input', container).forEach((input, index) => (input.hidden = index >= companionCount));
 }
 
-function readReply(form: HTMLFormElement): Reply {
-  const status = getElement<HTMLInputElement>('[name=status]:checked', form).value as Reply['status'];
-  const noteToHost = getElement<HTMLTextAreaElement>('[name=noteToHost]', form).value;
-  if (status === 'no') return { status, partySize: 1, companionNames: [], noteToHost };
+function getCompanionInputs(form: HTMLFormElement): HTMLInputElement[] {
+  return getElements('.companion-inputs input:not([hidden])', form);
+}
 
-  const companionNames = getElements<HTMLInputElement>('.companion-inputs input:not([hidden])', form)
-    .map((input) => input.value.trim())
-    .filter((name) => name !== '');
-  return { status, partySize: getPartySize(form), companionNames, noteToHost };
+function readDetails(form: HTMLFormElement): ReplyDetails {
+  return {
+    partySize: getPartySize(form),
+    companionNames: getCompanionInputs(form).map((input) => input.value),
+    noteToHost: getElement<HTMLTextAreaElement>('[name=noteToHost]', form).value,
+  };
+}
+
+function getDraftKey(): string {
+  return `festoon:draft:${getTokenParams().path.token}`;
+}
+
+/** In-app browsers reload freely. The answer itself is not restored, because it would look as if it had been sent. */
+function keepDraft(form: HTMLFormElement): void {
+  const draft = readStoredValue<ReplyDetails>(getDraftKey());
+  if (draft) {
+    setStepperValue(getElement('[name=partySize]', form), draft.partySize);
+    getCompanionInputs(form).forEach((input, index) => (input.value = draft.companionNames[index] ?? ''));
+    getElement<HTMLTextAreaElement>('[name=noteToHost]', form).value = draft.noteToHost;
+  }
+  form.addEventListener('input', () => writeStoredValue(getDraftKey(), readDetails(form)));
 }
 
 /** Returns false, after showing what changed, when the dish list no longer allows the selected claims. */
@@ -57,6 +75,7 @@ export function setUpReplyForm(form: HTMLFormElement): void {
   getElements('.stepper', form).forEach(setUpStepper);
   getElement('[name=partySize]', form).addEventListener('input', () => updateCompanionInputs(form));
   updateCompanionInputs(form);
+  if ('unanswered' in form.dataset) keepDraft(form);
 
   // Enter moves on from a name or a number; it must not send a reply that is half filled in.
   form.addEventListener('keydown', (event) => {
@@ -66,13 +85,16 @@ export function setUpReplyForm(form: HTMLFormElement): void {
     if (nextInput instanceof HTMLInputElement && !nextInput.hidden) nextInput.focus();
   });
 
-  // The first answer reveals the rest of the form, which would otherwise open below the screen.
-  const revealForm = (): void => form.scrollIntoView({ block: 'nearest' });
-  getElement('.answers', form).addEventListener('change', revealForm, { once: true });
+  // An answer reveals the rest of the form, which would otherwise open below the screen.
+  getElement('.answers', form).addEventListener('change', () =>
+    form.scrollIntoView({ block: 'nearest', behavior: getScrollBehavior() }),
+  );
 
   handleSubmit(form, async () => {
-    const reply = readReply(form);
-    await getResponseData(api.PUT('/g/{token}/reply', { params: getTokenParams(), body: reply }));
-    if (reply.status !== 'yes' || (await saveClaims(form))) showSavedReply();
+    const status = getElement<HTMLInputElement>('[name=status]:checked', form).value as Reply['status'];
+    const body = { status, ...readDetails(form) };
+    await getResponseData(api.PUT('/g/{token}/reply', { params: getTokenParams(), body }));
+    writeStoredValue(getDraftKey(), null);
+    if (status !== 'yes' || (await saveClaims(form))) showSavedReply();
   });
 }

@@ -9,9 +9,11 @@ export function readStoredValue<T>(key: string): T | null {
   }
 }
 
+/** A null `value` deletes the key. */
 export function writeStoredValue(key: string, value: unknown): void {
   try {
-    localStorage.setItem(key, JSON.stringify(value));
+    if (value === null) localStorage.removeItem(key);
+    else localStorage.setItem(key, JSON.stringify(value));
   } catch (error) {
     console.warn('localStorage is not writable', error);
   }

@@ -7,7 +7,7 @@
 
 .attendees {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(4.75rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(4.75rem, 21%), 1fr));
   gap: 14px 8px;
 }
 

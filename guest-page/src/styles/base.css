@@ -11,13 +11,15 @@
 html {
   background: var(--wash-top);
   color-scheme: dark;
-  scroll-padding-top: 24px;
+  /* The bottom padding clears the reply bar and the sticky submit button. */
+  scroll-padding-block: 24px 88px;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }
 
 body {
-  position: relative;
+  display: grid;
+  grid-template: 1fr auto / minmax(0, 1fr);
   min-height: 100dvh;
   overflow-x: clip;
   background: linear-gradient(var(--wash-top), var(--wash-middle) 45%, var(--wash-bottom));

@@ -57,7 +57,7 @@
 .card-title {
   flex: none;
   color: var(--card-title);
-  font: italic 500 calc(var(--title-size) * var(--title-scale, 1)) / 1.04 var(--font-display);
+  font: italic 500 calc(var(--title-size) * var(--title-scale, 1)) / 1.08 var(--font-display);
   letter-spacing: -0.015em;
   overflow-wrap: normal;
   text-wrap: balance;

@@ -12,6 +12,7 @@
   display: grid;
   flex: none;
   place-items: center;
+  align-self: start;
   width: 40px;
   height: 40px;
   border-radius: var(--radius-field);

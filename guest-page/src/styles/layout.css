@@ -5,7 +5,8 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 20px;
-  max-width: 520px;
+  align-content: start;
+  width: min(100%, 520px);
   margin-inline: auto;
   padding: 20px var(--gutter) 0;
 }
@@ -42,18 +43,13 @@
 }
 
 @media (width >= 860px) {
-  body {
-    display: grid;
-    grid-template-rows: 1fr auto;
-  }
-
   main.layout {
     --card-width: clamp(280px, min((100svh - 160px) / 1.5, 42vw), 520px);
 
     grid-template-columns: var(--card-width) minmax(0, 440px);
     gap: clamp(40px, 6vw, 88px);
     justify-content: center;
-    max-width: none;
+    width: 100%;
     padding-top: 64px;
   }
 

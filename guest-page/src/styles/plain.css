@@ -1,6 +1,4 @@
 .page-plain {
-  display: grid;
-  grid-template: 1fr auto / minmax(0, 1fr);
   background:
     radial-gradient(60% 320px at 35% 0, rgb(255 178 62 / 16%), transparent),
     radial-gradient(60% 320px at 70% 0, rgb(255 92 122 / 14%), transparent), var(--canvas);

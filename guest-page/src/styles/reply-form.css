@@ -205,6 +205,20 @@ ul.dishes {
   min-height: 100px;
 }
 
+/* Stays on screen beside a long dish list, so that a chosen answer is never mistaken for a sent one. */
+.button-primary.when-answered {
+  position: sticky;
+  z-index: 1;
+  bottom: 12px;
+  box-shadow: 0 8px 24px rgb(0 0 0 / 30%);
+}
+
+@media (width < 360px) {
+  .dish-covered .icon {
+    display: none;
+  }
+}
+
 .saved-guests:empty {
   display: none;
 }

@@ -16,6 +16,10 @@
   box-shadow: 0 24px 48px -20px rgb(60 30 20 / 45%);
 }
 
+.letter {
+  padding: 4px 8px;
+}
+
 .letter .heading,
 .letter-signature {
   color: var(--wash-top);

@@ -36,3 +36,9 @@ html {
   --ease-out: cubic-bezier(0.2, 0.8, 0.2, 1);
   --ease-spring: cubic-bezier(0.3, 1.5, 0.5, 1);
 }
+
+@media (width < 360px) {
+  html {
+    --gutter: 14px;
+  }
+}

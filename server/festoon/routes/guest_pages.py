@@ -126,7 +126,7 @@ async def get_calendar_file(
         view = await queries.load_invitation(connection, token)
     except LinkGoneError:
         return render_gone_page(request, "/g", token)
-    headers = {"Content-Disposition": 'attachment; filename="invitation.ics"'}
+    headers = {"Content-Disposition": 'inline; filename="invitation.ics"'}
     return Response(create_ics(view.event), headers=headers, media_type="text/calendar")
 
 

@@ -69,7 +69,7 @@ def format_schedule(
         card_line=f"{format_pattern(start, 'EEE, MMM d')} · {format_time(start)}",
         full_date=format_pattern(start, "MMMM d, y"),
         start=format_date_and_time(start, current_year),
-        short_start=f"{format_pattern(start, 'EEE, MMMM d')} at {format_time(start)}",
+        short_start=f"{format_pattern(start, 'EEE, MMM d')} at {format_time(start)}",
         end=format_end(start, end_at.astimezone(zone), current_year) if end_at else None,
         zone_name=get_zone_name(start),
         zone_abbreviation=start.strftime("%Z" if start.strftime("%Z").isalpha() else "GMT%Z"),

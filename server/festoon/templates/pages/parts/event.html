@@ -15,6 +15,10 @@
 {% endif %}
 {% endmacro %}
 
+{% macro render_updated_badge(event) %}
+{% if event.details_updated_at %} <span class="pill pill-accent">Updated</span>{% endif %}
+{% endmacro %}
+
 {# `calendar_class` styles the link to `calendar_url`, which is none where the token has no calendar file. #}
 {% macro render_details(event, schedule, calendar_url, calendar_class="button-small") %}
 <section class="panel stack details" aria-label="Details">
@@ -31,9 +35,7 @@
         {% else %}
         Date to be announced
         {% endif %}
-        {% if event.details_updated_at %}
-        <span class="pill pill-accent">Updated</span>
-        {% endif %}
+        {{ render_updated_badge(event) }}
       </strong>
       {% if schedule and schedule.end %}
       <span class="caption">Until {{ schedule.end }}</span>
@@ -69,7 +71,7 @@
 <div class="reply-bar">
   <p class="detail-text" aria-hidden="true">
     {% if schedule %}
-    <strong>{{ schedule.short_start }}<span class="zone"> {{ schedule.zone_abbreviation }}</span></strong>
+    <strong>{{ schedule.short_start }}<span class="zone"> {{ schedule.zone_abbreviation }}</span>{{ render_updated_badge(event) }}</strong>
     {% endif %}
     <span class="caption" dir="auto">{{ event.place }}</span>
   </p>
@@ -83,7 +85,7 @@
     <span class="icon-tile"><span class="icon icon-link"></span></span>
     <p class="detail-text">
       <label for="own-link"><strong>Your own link</strong></label>
-      <span class="caption">Keep it to change your reply from any device.</span>
+      <span class="caption">Keep it to come back to your reply.</span>
     </p>
   </div>
   <div class="own-link">

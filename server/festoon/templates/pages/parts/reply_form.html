@@ -30,7 +30,7 @@
 {% endmacro %}
 
 {% macro render_reply_form(reply, dishes, host_name) %}
-<form class="stack form" id="reply-form" method="dialog" autocomplete="off" novalidate>
+<form class="stack form" id="reply-form" method="dialog" autocomplete="off" novalidate{% if not reply %} data-unanswered{% endif %}>
   <fieldset>
     <legend><h2 class="heading">Can you make it?</h2></legend>
     <div class="answers">
