@@ -1,3 +1,4 @@
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Literal
 
@@ -49,6 +50,20 @@ class Settings(EnvironmentSettings):
                 "generate one with `openssl rand -base64 48`"
             )
         return secret_key
+
+    @field_validator("public_url")
+    @classmethod
+    def reject_public_url_path(cls, public_url: HttpUrl) -> HttpUrl:
+        if public_url.path != "/" or public_url.query or public_url.fragment:
+            raise ValueError("PUBLIC_URL must have no path, such as https://festoon.example.com")
+        return public_url
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_sender_address(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("MAIL_FROM must hold an address, such as Festoon <hello@example.com>")
+        return mail_from
 
     def build_public_url(self, path: str) -> str:
         """Return the absolute URL of `path`, which starts with a slash."""

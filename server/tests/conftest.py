@@ -14,7 +14,7 @@ from dev.app import create_dev_settings
 from dev.database import DEFAULT_DATABASE_URL, drop_database, prepare_database
 from dev.receipts import verify_dev_receipt
 from festoon.app import create_app
-from festoon.db.models import MagicCode, RateLimitCounter, User
+from festoon.db.models import MagicCode, RateLimitCounter, ReminderOptOut, User
 from festoon.services.passwords import password_context
 from tests.fixtures.database import Database
 from tests.fixtures.host import sign_up
@@ -73,7 +73,7 @@ def running_client(settings):
 @pytest.fixture
 def database(running_client):
     database = Database(running_client)
-    for model in (User, MagicCode, RateLimitCounter):
+    for model in (User, MagicCode, RateLimitCounter, ReminderOptOut):
         database.execute(delete(model))
     return database
 

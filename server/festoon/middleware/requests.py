@@ -1,6 +1,5 @@
 import logging
 import secrets
-import socket
 import time
 
 from sqlalchemy.exc import DBAPIError
@@ -36,7 +35,7 @@ def is_database_outage(error: Exception) -> bool:
         return True
     sqlstate = getattr(getattr(error, "orig", error), "sqlstate", None) or ""
     return sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES) or isinstance(
-        error, ConnectionError | TimeoutError | socket.gaierror | PoolTimeoutError
+        error, OSError | PoolTimeoutError
     )
 
 

@@ -86,6 +86,7 @@ def check_changed_contacts(
         if guest.source is not GuestSource.GROUP
         and (
             guest.id not in stored_guests
+            or stored_guests[guest.id].source is GuestSource.GROUP
             or get_contact_keys(guest) != get_contact_keys(stored_guests[guest.id])
         )
     }

@@ -34,8 +34,13 @@ def encode_photo(upload: bytes) -> EncodedPhoto:
     try:
         pixels = decode_pixels(upload)
     except Image.DecompressionBombError as error:
-        raise create_pixel_count_error() from error
-    except (OSError, ValueError, SyntaxError) as error:
+        megapixel_count = limits.MAX_PHOTO_PIXEL_COUNT // 1_000_000
+        raise InvalidInputError(
+            {"body": f"That photo is too large. Use one under {megapixel_count} megapixels."},
+            code="photo_too_large",
+        ) from error
+    # Pillow's parsers raise many exception types for a damaged file, such as IndexError.
+    except Exception as error:
         raise InvalidInputError(
             {"body": "That file isn't a photo we can read. Use a JPEG, PNG or WebP."},
             code="invalid_photo",
@@ -52,7 +57,7 @@ def encode_photo(upload: bytes) -> EncodedPhoto:
 def decode_pixels(upload: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
     if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT:
-        raise create_pixel_count_error()
+        raise Image.DecompressionBombError(f"size={image.size} is over MAX_PHOTO_PIXEL_COUNT")
     if image.mode not in ("RGB", "RGBA"):
         image = image.convert("RGBA" if image.has_transparency_data else "RGB")
     # Resizing before anything else lets a JPEG decode at a reduced scale, in far less memory.
@@ -70,11 +75,3 @@ def convert_to_srgb(image: Image.Image) -> None:
         # A damaged profile, or one for another color mode, is no reason to refuse the photo.
         with suppress(ImageCms.PyCMSError):
             ImageCms.profileToProfile(image, BytesIO(icc_profile), SRGB_PROFILE, inPlace=True)
-
-
-def create_pixel_count_error() -> InvalidInputError:
-    megapixel_count = limits.MAX_PHOTO_PIXEL_COUNT // 1_000_000
-    return InvalidInputError(
-        {"body": f"That photo is too large. Use one under {megapixel_count} megapixels."},
-        code="photo_too_large",
-    )

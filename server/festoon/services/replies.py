@@ -24,9 +24,12 @@ def get_guest_status(guest: Guest, reply: Reply | None) -> GuestStatus:
 
 
 def normalize_name(name: str) -> str:
-    """Drop case, accents and repeated spaces."""
-    decomposed = unicodedata.normalize("NFKD", " ".join(name.casefold().split()))
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    """Drop case, accents, punctuation and spaces."""
+    return "".join(
+        character
+        for character in unicodedata.normalize("NFKD", name.casefold())
+        if not unicodedata.category(character).startswith(("Mn", "P", "Z", "C"))
+    )
 
 
 def find_likely_duplicates(guests: Sequence[Guest]) -> dict[UUID, UUID]:
