@@ -1,0 +1,123 @@
+import {
+  brushPath,
+  createBlob,
+  createDrift,
+  createDryBrush,
+  createGroup,
+  createWobble,
+  drawFlame,
+  drawFlorets,
+  drawPeony,
+  drawRose,
+  drawShadedShape,
+  drawSprig,
+  fillPath,
+  intersectPaths,
+  joinRange,
+  mirrorPath,
+  strokePath,
+  type SceneNode,
+} from '../../kit';
+import { drawFig, drawGrapes, drawPear } from './harvest';
+import { BLUSH, CORAL, CREAM, GOLD, GRAPE, SAGE, TEAL, VINE } from './palette';
+
+export function drawCloth(): SceneNode[] {
+  const cloth = 'M0,1330Q540,1310 1080,1330V1620H0Z';
+  return [
+    fillPath(cloth, '#f6dfc0'),
+    fillPath(createDryBrush('M-40,1490H1120', { spread: 190, count: 50, length: 240, width: 6 }), '#e8c49c'),
+    fillPath(
+      intersectPaths(
+        joinRange(15, (index) => `M${540 + (index - 7) * 84 - 12},1300h24L${540 + (index - 7) * 130 + 20},1630h-40Z`),
+        cloth,
+      ),
+      BLUSH[1],
+      { opacity: 0.6 },
+    ),
+    fillPath(createDryBrush('M330,1540H780', { spread: 40, count: 26, length: 200, width: 11 }), '#c89470'),
+  ];
+}
+
+export function drawTaper(x: number, height: number): SceneNode {
+  const holder =
+    'M-26,-130H26Q26,-106 9,-100Q24,-82 9,-66V-36Q16,-16 52,-8V4H-52V-8Q-16,-16 -9,-36V-66Q-24,-82 -9,-100Q-26,-106 -26,-130Z';
+  return createGroup(
+    { x, y: 1420 },
+    drawShadedShape(`M-15,-128L-10,${-height}H10L15,-128Z`, { tones: BLUSH, shadeWidth: 7 }),
+    drawShadedShape(holder, { tones: GOLD, shadeWidth: 8 }),
+    createGroup(
+      {
+        y: -height - 6,
+        scale: 0.72,
+        enter: { delay: 60 + x / 40, duration: 26, scale: 0 },
+        oscillate: { rotation: 6, scaleY: 0.08, cycles: 3, phase: x / 400 },
+      },
+      fillPath(createBlob({ y: -42, radius: 62, radiusY: 74, error: 0.03 }), GOLD[1], { opacity: 0.25 }),
+      drawFlame([CORAL[2], GOLD[2], '#ffffff']),
+    ),
+  );
+}
+
+export function drawRoast(): SceneNode {
+  const pot = 'M-170,-130H170L158,-24Q154,6 120,6H-120Q-154,6 -158,-24Z';
+  const steam = [-110, 120].map((x, index) =>
+    createGroup(
+      {
+        x,
+        y: -176,
+        timeline: {
+          keyframes: createDrift({ y: -60, x: x / 6, duration: 120 }),
+          cycles: 2,
+          delay: index * 60,
+          playsInIntro: true,
+        },
+      },
+      brushPath('M0,0c-26,-26 26,-44 0,-76', CREAM, { width: 13 }),
+    ),
+  );
+  return createGroup(
+    { x: 540, y: 1530, scale: 1.1, enter: { delay: 16, duration: 40, scale: 0, easing: 'overshoot' } },
+    steam,
+    strokePath(mirrorPath('M160,-104h44v22h-44'), TEAL[0], { width: 13 }),
+    drawShadedShape(pot, { tones: TEAL, shadeWidth: 24, highlight: 'M-146,-110L-136,-20' }),
+    drawFlorets(
+      [
+        [-84, -62],
+        [0, -58],
+        [84, -62],
+      ],
+      { radius: 26, color: CREAM, centerColor: CORAL[1] },
+    ),
+    strokePath('M-42,-60h1M42,-60h1', GOLD[1], { width: 10 }),
+    createGroup(
+      { y: -130, timeline: { keyframes: createWobble({ startFrame: 140, duration: 60, rotation: 4 }) } },
+      strokePath('M-14,-66h28', GOLD[1], { width: 22 }),
+      drawShadedShape('M-176,0C-150,-76 150,-76 176,0Z', {
+        tones: TEAL,
+        shadeWidth: 12,
+        highlight: 'M-130,-18Q-70,-48 10,-44',
+      }),
+      strokePath('M-176,0H176', GOLD[1], { width: 11 }),
+    ),
+  );
+}
+
+export function drawCornerArrangements(): SceneNode {
+  const drawFoliage = (stems: string[]): SceneNode[][] =>
+    stems.map((stem, index) => drawSprig(stem, { leafCount: 8, leafLength: 92, tones: index % 2 ? SAGE : VINE }));
+  return createGroup(
+    { enter: { delay: 12, duration: 60, y: 380, fade: false } },
+    drawFoliage([
+      'M0,1600Q10,1460 50,1360',
+      'M100,1640Q260,1570 400,1610',
+      'M1080,1600Q1070,1460 1030,1380',
+      'M980,1640Q820,1580 690,1616',
+    ]),
+    drawPear({ x: 250, y: 1560, rotation: 10 }),
+    createGroup({ x: 80, y: 1500, scale: 1.05, rotation: 16 }, drawPeony({ tones: BLUSH, centerColor: GOLD[2] })),
+    createGroup({ x: 170, y: 1600, scale: 0.7 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
+    drawGrapes({ x: 960, y: 1480, rotation: 70 }, GRAPE),
+    createGroup({ x: 1010, y: 1540, scale: 0.95 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
+    drawFig({ x: 860, y: 1610, rotation: -14 }),
+  );
+}
