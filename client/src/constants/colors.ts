@@ -24,11 +24,12 @@ export const colors = {
   noteInk: '#3B2A1E',
   printPaper: '#FFFDF8',
 
+  tileFill: 'rgba(255, 255, 255, 0.07)',
   washFill: 'rgba(255, 255, 255, 0.1)',
   washFillPressed: 'rgba(255, 255, 255, 0.22)',
   washBorder: 'rgba(255, 255, 255, 0.18)',
   artworkFill: 'rgba(18, 17, 16, 0.88)',
-  glassFill: 'rgba(32, 29, 27, 0.9)',
+  glassFill: 'rgba(38, 35, 33, 0.92)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   canvasTransparent: 'rgba(18, 17, 16, 0)',
   transparent: 'transparent',

@@ -68,8 +68,8 @@ export function describePurchaseProblem(outcome: PurchaseOutcome): PurchaseProbl
     case 'unverified':
       return {
         tone: 'no',
-        title: 'We couldn’t confirm your purchase',
-        message: `${outcome.message} Restoring never charges you again.`,
+        title: 'Not unlocked yet',
+        message: outcome.message,
       };
   }
 }

@@ -1,5 +1,5 @@
 import { callApi } from '@/api/client';
-import { getErrorMessage, isRefusal } from '@/api/errors';
+import { getErrorMessage, hasErrorCode, isRefusal } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
 import type { StoreReceipt } from '@/device/billing';
 import { getDeviceServices } from '@/device/services';
@@ -65,6 +65,7 @@ async function verifyReceipt(receipt: StoreReceipt): Promise<PurchaseOutcome> {
     const user = await callApi((api) => api.POST('/purchase/verify', { body: receipt }));
     queryClient.setQueryData(queryKeys.account, user);
   } catch (error) {
+    if (hasErrorCode(error, 'purchase_pending')) return { status: 'pending' };
     if (isRefusal(error)) unfinishedPurchases.deleteRecord(PURCHASE_ID);
     return { status: 'unverified', message: getErrorMessage(error) };
   }

@@ -1,15 +1,12 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GuestReply } from '@/api/types';
-import { Avatar } from '@/components/ui/Avatar';
+import { PeopleSelectList } from '@/components/guests/PeopleSelectList';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
-import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
-import { sizes, spacing } from '@/constants/spacing';
+import { spacing } from '@/constants/spacing';
 
 interface RecipientsSheetProps {
   isOpen: boolean;
@@ -31,12 +28,6 @@ const DESCRIPTION_BY_STATUS: Record<GuestReply['status'], string> = {
 export function RecipientsSheet({ isOpen, onClose, guests, recipients, onChange }: RecipientsSheetProps): ReactElement {
   const selectedIds = new Set(recipients.map(({ id }) => id));
 
-  function toggleGuest(guestId: string): void {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(guestId)) nextIds.add(guestId);
-    onChange(nextIds);
-  }
-
   function renderGroupChip(label: string, members: GuestReply[]): ReactElement {
     const isSelected = members.length === selectedIds.size && members.every(({ id }) => selectedIds.has(id));
     return (
@@ -50,27 +41,11 @@ export function RecipientsSheet({ isOpen, onClose, guests, recipients, onChange 
     );
   }
 
-  function renderGuest({ item: guest }: { item: GuestReply }): ReactElement {
-    const isSelected = selectedIds.has(guest.id);
-    return (
-      <Row
-        role="checkbox"
-        aria-checked={isSelected}
-        title={guest.name}
-        subtitle={guest.thankedAt ? 'Already thanked' : DESCRIPTION_BY_STATUS[guest.status]}
-        leading={<Avatar name={guest.name} />}
-        trailing={<SelectionMark isSelected={isSelected} />}
-        onPress={() => toggleGuest(guest.id)}
-      />
-    );
-  }
-
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title="Who to thank"
-      subtitle={`${recipients.length} of ${guests.length} selected`}
       isFullHeight
       footer={<Button label="Done" onPress={onClose} />}
     >
@@ -81,12 +56,11 @@ export function RecipientsSheet({ isOpen, onClose, guests, recipients, onChange 
         )}
         {renderGroupChip('Everyone', guests)}
       </View>
-      <BottomSheetFlatList
-        data={guests}
-        extraData={recipients}
-        keyExtractor={(guest: GuestReply) => guest.id}
-        renderItem={renderGuest}
-        contentContainerStyle={styles.list}
+      <PeopleSelectList
+        people={guests}
+        selectedIds={selectedIds}
+        onChange={onChange}
+        getSubtitle={(guest) => (guest.thankedAt ? 'Already thanked' : DESCRIPTION_BY_STATUS[guest.status])}
       />
     </Sheet>
   );
@@ -94,6 +68,4 @@ export function RecipientsSheet({ isOpen, onClose, guests, recipients, onChange 
 
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Clears the sheet's footer, which floats over the list.
-  list: { paddingBottom: 2 * sizes.button },
 });

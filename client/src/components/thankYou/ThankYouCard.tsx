@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_ASPECT_RATIO } from '@/components/invitation/cardGeometry';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { InvitationCard } from '@/components/invitation/InvitationCard';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { shadows } from '@/constants/colors';

@@ -14,7 +14,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, size = sizes.iconTile, tone }: IconTileProps): ReactElement {
-  const { foreground, background } = tone ? tones[tone] : { foreground: colors.text, background: colors.field };
+  const { foreground, background } = tone ? tones[tone] : { foreground: colors.text, background: colors.tileFill };
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: background }]}>
       <Icon icon={icon} color={foreground} size={size >= sizes.iconTileLarge ? sizes.iconLarge : sizes.icon} />

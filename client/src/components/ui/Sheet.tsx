@@ -24,6 +24,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { useFoldInset } from '@/hooks/useFoldInset';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useBottomMargin } from '@/hooks/useTabBarInset';
 import { confirm } from '@/store/confirm';
 
@@ -77,6 +78,7 @@ function MountedSheet({
   const sideMargin = Math.max(0, (useWindowDimensions().width - foldInset - sizes.formMaxWidth) / 2);
   const topInset = useSafeAreaInsets().top + spacing.md;
   const bottomMargin = useBottomMargin();
+  const [footerSize, handleFooterLayout] = useMeasuredSize();
 
   // The modal keeps the callbacks that it had when it began to close.
   const latest = useRef({ isOpen, onClose, onClosed, onUnmount, hasUnsavedChanges });
@@ -145,7 +147,9 @@ function MountedSheet({
 
   const renderFooter = (footerProps: BottomSheetFooterProps): ReactElement => (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: bottomMargin }]}>{footer}</View>
+      <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: bottomMargin }]}>
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
 
@@ -193,8 +197,8 @@ function MountedSheet({
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView enableFooterMarginAdjustment={!!footer} keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: footer ? spacing.md : bottomMargin }]}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: footer ? footerSize.height + spacing.md : bottomMargin }]}>
             {header}
             {children}
           </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FittedCardFan } from '@/components/invitation/FittedCardFan';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
@@ -19,7 +19,9 @@ import { describeUnlockReason } from '@/lib/unlockMessages';
 import { PurchaseControls } from './PurchaseControls';
 import { UnlockBenefits } from './UnlockBenefits';
 
-const MIN_FAN_HEIGHT = 140;
+const MIN_FAN_HEIGHT = 120;
+/** Below this height the benefits take the artwork's room. */
+const SHORT_WINDOW_HEIGHT = 640;
 const UNLOCKED_TEXT = {
   title: 'Everything’s unlocked',
   message: 'It’s yours for good, on every device where you sign in. Thank you!',
@@ -30,6 +32,7 @@ export function UnlockScreen(): ReactElement {
   const isUnlocked = useAccount()?.unlocked ?? false;
   const { title, message } = isUnlocked ? UNLOCKED_TEXT : describeUnlockReason(reason);
   const isBesideFold = useFoldInset() > 0;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const cardFan = <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />;
   const canChoose = reason.kind === 'guests' && reason.canChoose;
 
@@ -48,12 +51,12 @@ export function UnlockScreen(): ReactElement {
         aside={cardFan}
         contentStyle={styles.content}
       >
-        {!isBesideFold && cardFan}
+        {!isBesideFold && !isShortWindow && cardFan}
         <View aria-live="polite" style={styles.texts}>
-          <Text role="heading" variant="display" align="center">
+          <Text role="heading" variant={isShortWindow ? 'title' : 'display'} align="center">
             {title}
           </Text>
-          <Text color="textOnWash" align="center">
+          <Text variant={isShortWindow ? 'small' : 'body'} color="textOnWash" align="center">
             {message}
           </Text>
         </View>
@@ -65,6 +68,6 @@ export function UnlockScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, gap: spacing.screen },
+  content: { justifyContent: 'center', paddingTop: 0, gap: spacing.screen },
   texts: { alignSelf: 'center', maxWidth: 340, gap: spacing.sm },
 });
