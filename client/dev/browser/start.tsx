@@ -22,9 +22,6 @@ setWasmUrl(new URL(lottieWasm.uri, location.origin).href);
 // BottomSheetTextInput calls this on blur, and react-native-web has it only under its former name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField() as never;
 
-// A multi-line input grows with its text on a phone.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
-
 const settingsStore = createDevSettingsStore(JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}'));
 settingsStore.subscribe((settings) => localStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(settings)));
 

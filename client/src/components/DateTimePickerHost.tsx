@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +23,7 @@ export function DateTimePickerHost({ children }: PropsWithChildren): ReactElemen
         supportedOrientations={['portrait', 'landscape']}
         onRequestClose={() => request?.resolve(null)}
       >
-        {request && <PickerPanel key={request.mode} request={request} />}
+        <SafeAreaProvider>{request && <PickerPanel key={request.mode} request={request} />}</SafeAreaProvider>
       </Modal>
     </>
   );
