@@ -23,7 +23,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { CREAM, FIR, GOLD, INK, IVORY, PINK, RED } from '../christmas-shared/palette';
+import { CREAM, FIR, INK, IVORY, PINK, RED } from '../christmas-shared/palette';
 
 const COAT: Tones = ['#6e3620', '#b0622e', '#d98e4c'];
 const MOUSE = '#a79aa0';

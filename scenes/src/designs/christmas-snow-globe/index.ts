@@ -252,7 +252,7 @@ export const design: DesignSource = {
   titleColor: CREAM,
   accentColor: '#f7d58a',
   backgroundColor: NIGHT,
-  focusY: 900,
+  focusY: 830,
   posterFrame: 80,
   drawScene,
 };

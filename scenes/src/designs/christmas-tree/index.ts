@@ -4,41 +4,27 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
-  createRandom,
   createSparkle,
-  createStar,
   fillPath,
-  intersectPaths,
   joinRange,
   mapRange,
   repeatPath,
-  repeatRadially,
   samplePath,
-  scatterPoints,
   strokePath,
-  transformPath,
   type DesignSource,
-  type Placement,
-  type Point,
   type SceneNode,
   type Tones,
 } from '../../kit';
 import { drawBaubles, drawBoughs, drawRibbonBow } from '../christmas-shared/ornaments';
 import { CREAM, FIR, GOLD, LIT_FIR, PINK, RED } from '../christmas-shared/palette';
 import { drawCat, drawGift, drawTrain } from './toys';
+import { drawTree } from './tree';
 
 const WALL = '#fadbcf';
 const WALL_PATTERN = '#f4bfb4';
 const VELVET: Tones = ['#6e1222', '#a51f30', '#cf4446'];
 const RUG: Tones = ['#78b0ac', '#a6d2c8', CREAM];
 const FLOOR = '#8c4a34';
-const TIERS = [
-  { top: 1010, bottom: 1250, halfWidth: 340 },
-  { top: 900, bottom: 1116, halfWidth: 280 },
-  { top: 800, bottom: 990, halfWidth: 218 },
-  { top: 710, bottom: 874, halfWidth: 156 },
-  { top: 626, bottom: 768, halfWidth: 94 },
-];
 
 function drawRoom(): SceneNode[] {
   const diamonds = mapRange(81, (index) => ({ x: 100 + (index % 9) * 110, y: 10 + Math.floor(index / 9) * 160 }));
@@ -102,110 +88,6 @@ function drawCurtain(): SceneNode[] {
     fillPath(createEllipse({ x: 34, y: 946, radius: 14 }) + 'M24,954H44L56,1020Q34,1030 12,1020Z', GOLD[1]),
     strokePath('M22,960H46M28,970l-4,48M40,970l4,48', GOLD[0], { width: 4 }),
   ];
-}
-
-function drawTier({ top, bottom, halfWidth }: (typeof TIERS)[number]): SceneNode[] {
-  const random = createRandom(top);
-  const tips = samplePath(`M${halfWidth},${bottom - 26}Q0,${bottom + halfWidth * 0.3} ${-halfWidth},${bottom - 26}`, {
-    count: Math.round(halfWidth / 26) + 2,
-  });
-  const hem = tips.slice(1).map(({ x, y }, index) => {
-    const notchX = (x + tips[index].x) * 0.46;
-    const notchY = y - random.getBetween(24, 40);
-    return `Q${notchX + 10},${y - 6} ${notchX},${notchY}Q${notchX - 8},${y - 6} ${x},${y}`;
-  });
-  const outline = `M0,${top - 24}Q${halfWidth * 0.42},${bottom - 60} ${halfWidth},${bottom - 26}${hem.join('')}Q${-halfWidth * 0.42},${bottom - 60} 0,${top - 24}Z`;
-  const bristles = tips
-    .map(({ x, y }) => `M${x * 0.66},${y - 70}Q${x * 0.74},${y - 40} ${x * 0.94},${y - 12}`)
-    .join('');
-  return [
-    fillPath(transformPath(outline, { y: 26 + bottom * 0.06, scale: 0.94 }), FIR[0]),
-    fillPath(outline, FIR[1]),
-    fillPath(intersectPaths(createDryBrush(bristles, { spread: 34, count: 6, length: 60, width: 7 }), outline), FIR[2]),
-  ];
-}
-
-function drawDecorations(): SceneNode[] {
-  const swags = [
-    'M-60,780Q10,830 88,812',
-    'M-116,916Q-10,960 112,896',
-    'M-150,1024Q30,1106 206,1054',
-    'M-270,1194Q0,1250 204,1140',
-  ];
-  const lights = scatterPoints('M0,670L290,1230H-290Z', { count: 36, minDistance: 56 });
-  const place = (points: Point[]): Placement[] => points.map(([x, y]) => ({ x, y, scale: 0.3 + (y - 600) / 2300 }));
-  return [
-    createGroup(
-      { enter: { delay: 44, duration: 30 } },
-      strokePath(swags.map((swag, index) => createDots(samplePath(swag, { count: 11 + index * 7 }))).join(''), CREAM, {
-        width: 13,
-      }),
-    ),
-    mapRange(3, (phase) => {
-      const dots = createDots(lights.filter((_, index) => index % 3 === phase));
-      return createGroup(
-        { enter: { delay: 66 + phase * 10, duration: 20 }, oscillate: { opacity: 0.75, cycles: 2, phase: phase / 3 } },
-        strokePath(dots, GOLD[1], { width: 28, opacity: 0.35 }),
-        strokePath(dots, GOLD[2], { width: 12 }),
-      );
-    }),
-    createGroup(
-      { enter: { delay: 48, y: -40, easing: 'overshoot' } },
-      drawBaubles(
-        place([
-          [26, 748],
-          [-84, 862],
-          [96, 982],
-          [-130, 1116],
-          [44, 1268],
-          [-272, 1244],
-        ]),
-        RED,
-      ),
-      drawBaubles(
-        place([
-          [70, 862],
-          [-40, 1000],
-          [130, 1126],
-          [-90, 1270],
-        ]),
-        GOLD,
-      ),
-      drawBaubles(
-        place([
-          [-36, 736],
-          [-4, 884],
-          [-160, 984],
-          [4, 1146],
-          [-228, 1124],
-          [180, 986],
-          [160, 1244],
-        ]),
-        PINK,
-      ),
-    ),
-  ];
-}
-
-function drawTree(): SceneNode {
-  const star = createStar({ radius: 62, innerRatio: 0.5 });
-  return createGroup(
-    { x: 530 },
-    fillPath('M-34,1240H34V1380H-34Z', '#5a3024'),
-    TIERS.map((tier, index) =>
-      createGroup(
-        { pivot: [0, tier.bottom], enter: { delay: 6 + index * 7, duration: 36, scale: 0, easing: 'overshoot' } },
-        drawTier(tier),
-      ),
-    ),
-    drawDecorations(),
-    createGroup(
-      { y: 612, enter: { delay: 76, duration: 40, scale: 0, rotation: -140 }, oscillate: { scale: 0.05, cycles: 2 } },
-      strokePath(repeatRadially('M0,50V72', { count: 5, error: 0 }), GOLD[0], { width: 5 }),
-      fillPath(star, GOLD[1]),
-      fillPath(repeatRadially('M0,0V-62L18,-25Z', { count: 5, error: 0 }), GOLD[0]),
-    ),
-  );
 }
 
 function drawGarland(): SceneNode {
@@ -277,7 +159,7 @@ function drawScene(): SceneNode[] {
         drawGift({ width: 210, height: 120, paper: [RED[0], RED[1], CREAM], ribbon: LIT_FIR, pattern: 'stripes' }),
       ),
     ),
-    createGroup({ x: 900, y: 1452, enter: { delay: 44, x: 360, fade: false } }, drawCat()),
+    createGroup({ x: 900, y: 1452, enter: { delay: 44, x: 440, fade: false } }, drawCat()),
     drawGarland(),
     createGroup(
       {
@@ -302,7 +184,7 @@ export const design: DesignSource = {
   accentColor: '#17503c',
   backgroundColor: WALL,
   isCover: true,
-  focusY: 1060,
+  focusY: 1040,
   posterFrame: 122,
   drawScene,
 };

@@ -18,6 +18,7 @@ import {
   scatterPoints,
   strokePath,
   type Point,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
@@ -51,7 +52,7 @@ export function drawGift({ width, height, paper, ribbon, pattern }: GiftOptions)
 }
 
 /** Faces right, with the rail at y 0. */
-export function drawTrain(): SceneNode[] {
+export function drawTrain(): SceneChild[] {
   const wheels: Point[] = [-392, -312, -222, -142, 46, 96].map((x) => [x, -19]);
   const drawPuff = (index: number): SceneNode =>
     createGroup(
@@ -112,7 +113,7 @@ export function drawTrain(): SceneNode[] {
 }
 
 /** Seated cat facing left, with the origin on the floor. It swats the bauble in front of it. */
-export function drawCat(): SceneNode[] {
+export function drawCat(): SceneChild[] {
   const body =
     'M-44,-190C-70,-140 -60,-90 -48,-24C-74,-22 -74,2 -50,2H70C122,-6 116,-80 78,-122C56,-148 40,-170 34,-200Z';
   const head = 'M-58,-20L-60,-84L-18,-52Q0,-56 18,-52L58,-82L58,-18C74,30 36,52 0,52C-38,52 -74,30 -58,-20Z';

@@ -152,7 +152,7 @@ function drawDateBowl(): SceneNode[] {
 export function drawCoffeeTray(): SceneNode[] {
   const tray = { x: 540, y: 1320, radius: 480, radiusY: 136 };
   const cup = drawCup();
-  const arrive = (delay: number): Entrance => ({ delay, duration: 40, scale: 0, easing: 'overshoot' });
+  const createEntrance = (delay: number): Entrance => ({ delay, duration: 40, scale: 0, easing: 'overshoot' });
   return [
     fillPath(createEllipse({ ...tray, y: 1366 }), DATE[0], { opacity: 0.4 }),
     strokePath(createDots(samplePath(createEllipse({ ...tray, y: 1330 }), { count: 70 })), BRASS[0], { width: 40 }),
@@ -173,27 +173,27 @@ export function drawCoffeeTray(): SceneNode[] {
       BRASS[0],
       { opacity: 0.45 },
     ),
-    createGroup({ x: 836, y: 1286, scale: 1.08, enter: arrive(34) }, drawPastryStand()),
+    createGroup({ x: 836, y: 1286, scale: 1.08, enter: createEntrance(34) }, drawPastryStand()),
     createGroup(
       {
         x: 270,
         y: 1286,
         scale: 1.16,
-        enter: arrive(20),
+        enter: createEntrance(20),
         timeline: {
           keyframes: createPoseHold({ startFrame: POUR_FRAME, duration: 150, y: -70, x: -20, rotation: 20 }),
         },
       },
       drawDallah(),
     ),
-    createGroup({ x: 612, y: 1360, scale: 1.1, enter: arrive(48) }, cup),
+    createGroup({ x: 612, y: 1360, scale: 1.1, enter: createEntrance(48) }, cup),
     strokePath('M586,938Q612,1010 612,1278', '#9a5a24', {
       width: 10,
       trim: { keyframes: createTrimSweep({ startFrame: POUR_FRAME + 38, duration: 84, travelRatio: 0.16 }) },
     }),
-    createGroup({ x: 770, y: 1410, enter: arrive(56) }, cup),
-    createGroup({ x: 420, y: 1410, scale: 0.95, enter: arrive(64) }, drawDateBowl()),
-    createGroup({ x: 200, y: 1396, scale: 0.9, enter: arrive(72) }, cup),
+    createGroup({ x: 770, y: 1410, enter: createEntrance(56) }, cup),
+    createGroup({ x: 420, y: 1410, scale: 0.95, enter: createEntrance(64) }, drawDateBowl()),
+    createGroup({ x: 200, y: 1396, scale: 0.9, enter: createEntrance(72) }, cup),
     ...mapRange(2, (index) =>
       createGroup(
         {

@@ -258,7 +258,7 @@ export const design: DesignSource = {
   accentColor: '#a8e6cc',
   backgroundColor: NIGHT,
   isCover: true,
-  focusY: 980,
+  focusY: 930,
   posterFrame: 70,
   drawScene,
 };

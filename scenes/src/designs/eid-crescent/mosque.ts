@@ -50,13 +50,13 @@ const drawMinaret = (): SceneNode[] => [
 
 /** The origin is the centre of the base. */
 export function drawMosque(): SceneNode[] {
-  const rise = (delay: number): Entrance => ({ delay, duration: 44, scale: 0 });
+  const createEntrance = (delay: number): Entrance => ({ delay, duration: 44, scale: 0 });
   const sideArches = [-186, -122, 122, 186].map((x) => ({ x, y: -40, scale: 0.42, scaleY: 1.2 }));
   return [
-    createGroup({ x: -206, y: -20, enter: rise(46) }, drawMinaret()),
-    createGroup({ x: 206, y: -20, enter: rise(52) }, drawMinaret()),
+    createGroup({ x: -206, y: -20, enter: createEntrance(46) }, drawMinaret()),
+    createGroup({ x: 206, y: -20, enter: createEntrance(52) }, drawMinaret()),
     createGroup(
-      { enter: rise(30) },
+      { enter: createEntrance(30) },
       fillPath('M-84,-270H84V-160H-84Z', IVORY[0]),
       createGroup({ y: -270, scale: 1.02 }, drawDome(JADE)),
       [-140, 140].map((x) => createGroup({ x, y: -176, scale: 0.46 }, drawDome(CORAL))),

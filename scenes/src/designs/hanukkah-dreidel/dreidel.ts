@@ -21,21 +21,21 @@ import { BLUE, CREAM, GOLD } from '../hanukkah-shared/symbols';
 const HALF_WIDTH = 136;
 const TOP = -470;
 const BOTTOM = -180;
-const SAMPLE_COUNT = 48;
+const SAMPLE_COUNT = 96;
 const START_ANGLE = -24;
 const TEAL: Tones = ['#157080', '#22a0aa', '#9fe0dc'];
 /** Gimel, nun, shin and hei, as centre lines. */
 const LETTERS = [
   'M-20,-50H0Q16,-50 17,-30L20,10Q22,34 30,52M19,12Q6,46 -30,50',
-  'M-14,-50H4Q22,-50 22,-30V50H-26',
+  'M-6,-50H2Q18,-50 18,-32V50H-24',
   'M-48,-50L-38,30Q-36,50 -10,50C30,50 48,20 48,-50M2,-50C2,-10 -10,10 -38,14',
   'M-42,-50H22Q40,-50 40,-30V52M-34,-4V52',
 ];
 
 /** Samples one loop: two turns that slow to a near stop on gimel. */
-function createSpinKeyframes(getPose: (degrees: number) => Placement): Timeline {
-  const keyframes = mapRange(SAMPLE_COUNT * 2 + 1, (index): Keyframe => {
-    const progress = index / (SAMPLE_COUNT * 2);
+function createSpinTimeline(getPose: (degrees: number) => Placement): Timeline {
+  const keyframes = mapRange(SAMPLE_COUNT + 1, (index): Keyframe => {
+    const progress = index / SAMPLE_COUNT;
     const turnCount = 2 * (progress - (0.92 * Math.sin(2 * Math.PI * progress)) / (2 * Math.PI));
     return { frame: progress * LOOP_FRAME_COUNT, ...getPose(START_ANGLE + turnCount * 360), easing: 'linear' };
   });
@@ -47,7 +47,7 @@ function drawFace(letter: string, index: number): SceneNode {
   const [dark, base, light] = index % 2 ? TEAL : BLUE;
   const centerY = (TOP + BOTTOM) / 2;
   const panel = 'M-84,-120H84Q84,-96 110,-96V96Q84,96 84,120H-84Q-84,96 -110,96V-96Q-84,-96 -84,-120Z';
-  const timeline = createSpinKeyframes((degrees) => {
+  const timeline = createSpinTimeline((degrees) => {
     const [cosine, sine] = getPolarPoint(1, degrees + index * 90);
     return { x: HALF_WIDTH * sine, scaleX: Math.max(0, cosine) };
   });
@@ -73,7 +73,7 @@ function drawFace(letter: string, index: number): SceneNode {
 
 /** The origin is the tip. */
 export function drawDreidel(): SceneNode[] {
-  const silhouette = createSpinKeyframes((degrees) => {
+  const silhouette = createSpinTimeline((degrees) => {
     const [cosine, sine] = getPolarPoint(1, degrees);
     return { scaleX: Math.abs(cosine) + Math.abs(sine) };
   });

@@ -203,6 +203,6 @@ export const design: DesignSource = {
   titleColor: BLUE[0],
   accentColor: '#86560e',
   backgroundColor: CREAM,
-  focusY: 1040,
+  focusY: 1010,
   drawScene,
 };

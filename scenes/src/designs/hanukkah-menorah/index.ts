@@ -196,6 +196,6 @@ export const design: DesignSource = {
   accentColor: '#f7d88c',
   backgroundColor: NAVY,
   isCover: true,
-  focusY: 960,
+  focusY: 880,
   drawScene,
 };

@@ -61,16 +61,14 @@ function drawBranches(): SceneNode[] {
   });
   const stem = `M0,${CUP_Y - SHAMASH_RISE + 20}V1340`;
   const cups = [...CANDLE_XS.map((x) => ({ x, y: CUP_Y })), { y: CUP_Y - SHAMASH_RISE }];
-  const leaves = arms
-    .slice(1)
-    .flatMap((arm, armIndex) =>
-      samplePath(arm, { count: 6 + armIndex * 4, start: 0.09, end: 0.91 }).map(({ x, y, angle }) => ({
-        x,
-        y,
-        rotation: angle + (x < 0 ? -128 : -52),
-        scale: 0.56,
-      })),
-    );
+  const leaves = arms.slice(1).flatMap((arm, armIndex) =>
+    samplePath(arm, { count: 6 + armIndex * 4, start: 0.09, end: 0.91 }).map(({ x, y, angle }) => ({
+      x,
+      y,
+      rotation: angle + (x < 0 ? -128 : -52),
+      scale: 0.56,
+    })),
+  );
   return [
     ...drawLeaves(leaves, { tones: GOLD, width: 22 }),
     strokePath(arms.join('') + stem, GOLD[0], { width: 25 }),
@@ -115,10 +113,10 @@ export function drawMenorah(): SceneNode {
   const wickY = -CANDLE_HEIGHT - 6;
   const shamashPath: Keyframe[] = [
     { frame: 10, x: 0, y: 0, rotation: 0 },
-    { frame: 20, x: 0, y: -50, rotation: 0 },
-    { frame: 38, x: -196, y: -110, rotation: -78, easing: 'linear' },
-    { frame: 94, x: 444, y: -110, rotation: -78 },
-    { frame: 110, x: 0, y: -50, rotation: 0 },
+    { frame: 20, x: 0, y: -70, rotation: 0 },
+    { frame: 38, x: -196, y: -62, rotation: -78, easing: 'linear' },
+    { frame: 94, x: 444, y: -62, rotation: -78 },
+    { frame: 110, x: 0, y: -70, rotation: 0 },
     { frame: 120, x: 0, y: 0 },
   ];
   return createGroup(

@@ -21,6 +21,7 @@ import {
   unitePaths,
   type DesignSource,
   type Point,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
@@ -59,7 +60,7 @@ function drawSky(): SceneNode[] {
 function drawLantern(
   [dark, base, light]: Tones,
   { hasCharacter, delay }: { hasCharacter: boolean; delay: number },
-): SceneNode[] {
+): SceneChild[] {
   const createBody = (radius: number): string => createEllipse({ y: 250, radius, radiusY: 172 });
   const trim =
     createDots(samplePath('M-104,104Q0,130 104,104', { count: 8 })) +
@@ -190,7 +191,7 @@ export const design: DesignSource = {
   titleColor: RED[0],
   accentColor: JADE[0],
   backgroundColor: PAPER,
-  focusY: 960,
+  focusY: 920,
   posterFrame: 86,
   drawScene,
 };

@@ -60,18 +60,18 @@ function drawKoi([dark, base, light]: Tones): SceneNode[] {
 }
 
 export function drawPond(): SceneNode[] {
-  const leap = (path: string, delay: number): GroupOptions => ({
+  const createLeap = (path: string, delay: number): GroupOptions => ({
     timeline: { keyframes: createPathMotion(path, { duration: 170, orient: true, sampleCount: 16 }), delay },
   });
   return [
     drawWaveRow(0),
     drawWaveRow(1),
     createGroup(
-      leap('M40,1880C100,1150 560,1150 620,1880', 0),
+      createLeap('M40,1880C100,1150 560,1150 620,1880', 0),
       createGroup({ scale: 1.25 }, drawKoi([RED[0], RED[1], GOLD[1]])),
     ),
     createGroup(
-      leap('M1040,1860C1000,1200 620,1200 560,1860', 6),
+      createLeap('M1040,1860C1000,1200 620,1200 560,1860', 6),
       createGroup({ scale: 1, scaleY: -1 }, drawKoi(['#f2842a', GOLD[1], RED[2]])),
     ),
     drawWaveRow(2),

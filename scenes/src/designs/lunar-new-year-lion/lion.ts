@@ -74,7 +74,7 @@ function drawEye(): SceneNode[] {
   ];
 }
 
-function drawSide(): SceneNode[] {
+function drawEar(): SceneNode[] {
   const ear = 'M-56,30C-70,-50 -10,-100 40,-120C84,-60 80,10 40,50Z';
   return [
     createGroup(
@@ -105,9 +105,9 @@ function drawHead(): SceneNode[] {
   const skull =
     'M0,-290C170,-290 270,-200 296,-70C340,0 340,110 280,170Q140,130 0,160Q-140,130 -280,170C-340,110 -340,0 -296,-70C-270,-200 -170,-290 0,-290Z';
   const curl = 'M-18,10C-24,-22 22,-26 20,2C18,16 -2,14 0,2';
-  const mirror = (nodes: SceneNode[]): SceneNode[] => [-1, 1].map((scaleX) => createGroup({ scaleX }, nodes));
+  const mirrorNodes = (nodes: SceneNode[]): SceneNode[] => [-1, 1].map((scaleX) => createGroup({ scaleX }, nodes));
   return [
-    ...mirror(drawSide()),
+    ...mirrorNodes(drawEar()),
     drawJaw(),
     ...drawFur(
       'M-300,140C-370,70 -350,-20 -308,-80C-280,-210 -170,-298 0,-298C170,-298 280,-210 308,-80C350,-20 370,70 300,140',
@@ -144,7 +144,7 @@ function drawHead(): SceneNode[] {
       tones: ['#a8d0d8', '#e4f4f4', '#ffffff'],
       shadeWidth: 10,
     }),
-    ...mirror([createGroup({ x: 152, y: -46, rotation: 3 }, drawEye())]),
+    ...mirrorNodes([createGroup({ x: 152, y: -46, rotation: 3 }, drawEye())]),
     fillPath(
       joinRange(8, (index) => `M${index * 42 - 166},150h38v38q-19,20 -38,0Z`),
       '#ffffff',

@@ -206,7 +206,8 @@ function drawWall(side: number): SceneNode {
           enter: {
             delay: 4 + (3 - index) * 6,
             duration: 70,
-            x: (540 - layer.x) / layer.scale + 100,
+            x: ((540 - layer.x) * 0.8) / layer.scale,
+            scaleY: 0.3,
             easing: 'inOut',
             fade: false,
           },
@@ -273,6 +274,6 @@ export const design: DesignSource = {
   titleColor: '#17487e',
   accentColor: '#8e2838',
   backgroundColor: SKY,
-  focusY: 1060,
+  focusY: 1080,
   drawScene,
 };

@@ -56,7 +56,7 @@ function drawMiriam(): SceneNode {
       x: 590,
       y: 1560,
       scale: 1.12,
-      enter: { delay: 40, duration: 60, y: 480, fade: false },
+      enter: { delay: 56, duration: 60, y: 480, fade: false },
       oscillate: { rotation: 3, y: 5, cycles: 4 },
     },
     strokePath('M-14,-14l-4,22h-12M44,-16l16,18l10,-4M-26,-252Q-70,-236 -104,-270', SKIN, { width: 16 }),
@@ -106,11 +106,14 @@ export function drawProcession(): SceneNode[] {
   ];
   const getScale = (y: number): number => (y - 950) / 500;
   return [
-    fillPath(
-      [...walkers, [596, 1568], [350, 1540], [770, 1490]]
-        .map(([x, y]) => createEllipse({ x, y: y + 4, radius: 90 * getScale(y), radiusY: 16 * getScale(y) }))
-        .join(''),
-      SHADOW,
+    createGroup(
+      { enter: { delay: 64 } },
+      fillPath(
+        [...walkers, [596, 1568], [350, 1540], [770, 1490]]
+          .map(([x, y]) => createEllipse({ x, y: y + 4, radius: 90 * getScale(y), radiusY: 16 * getScale(y) }))
+          .join(''),
+        SHADOW,
+      ),
     ),
     ...walkers.map(([x, y, robe, scarf], index) =>
       createGroup(
@@ -118,7 +121,7 @@ export function drawProcession(): SceneNode[] {
           x,
           y,
           scale: getScale(y),
-          enter: { delay: 34 + index * 5, duration: 30, scale: 0 },
+          enter: { delay: 54 + index * 5, duration: 30, scale: 0 },
           oscillate: { rotation: 2.5, cycles: 4, phase: index * 0.4 },
         },
         index === 0 || index === 6 ? strokePath('M-72,0L-40,-320C-38,-360 -84,-360 -82,-328', HAIR, { width: 8 }) : [],
@@ -131,7 +134,7 @@ export function drawProcession(): SceneNode[] {
         y: 1490,
         scaleX: -1,
         scale: 0.95,
-        enter: { delay: 70, duration: 30, scale: 0 },
+        enter: { delay: 86, duration: 30, scale: 0 },
         timeline: { keyframes: createHop({ startFrame: 40, height: 44 }), cycles: 2 },
       },
       drawLamb(),
@@ -142,7 +145,7 @@ export function drawProcession(): SceneNode[] {
         y: 1540,
         scale: 0.62,
         scaleX: 1.15,
-        enter: { delay: 64, duration: 30, scale: 0 },
+        enter: { delay: 80, duration: 30, scale: 0 },
         timeline: { keyframes: createHop({ height: 40 }), cycles: 2 },
       },
       drawWalker(OCHRE, PLUM[1]),
