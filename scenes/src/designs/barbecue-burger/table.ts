@@ -73,11 +73,11 @@ export function drawBottle(tones: Tones): SceneNode[] {
 }
 
 export function drawMustard(): SceneNode[] {
+  const stream = 'M808,846C760,810 720,830 690,880q-30,40 -66,6t-68,0t-68,0t-68,4t-60,4';
+  const trim = { keyframes: createTrimSweep({ startFrame: 68, duration: 62, travelRatio: 0.4 }) };
   return [
-    strokePath('M808,846Q760,820 690,884t-70,6t-70,0t-70,2t-80,4', YELLOW[1], {
-      width: 17,
-      trim: { keyframes: createTrimSweep({ startFrame: 68, duration: 76, travelRatio: 0.4 }) },
-    }),
+    strokePath(stream, YELLOW[0], { width: 22, trim }),
+    strokePath(stream, YELLOW[1], { width: 14, trim }),
     createGroup(
       {
         x: 944,

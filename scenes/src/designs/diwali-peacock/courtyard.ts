@@ -84,7 +84,7 @@ export function drawSteps(): SceneNode[] {
     fillPath('M0,1246H1080V1620H0Z', '#5c0e3c'),
     fillPath(createDryBrush('M0,1350H1080', { spread: 130, count: 44, length: 200, width: 7 }), ROSE[0]),
     strokePath('M0,1250H1080', GOLD[1], { width: 10 }),
-    fillPath(createBlob({ x: 540, y: 1434, radius: 120, radiusY: 16 }), '#3c0828'),
+    fillPath(createBlob({ x: 540, y: 1426, radius: 120, radiusY: 16 }), '#3c0828'),
     fillPath('M0,1450H1080V1620H0Z', ROSE[0]),
     fillPath(petals, ROSE[1]),
     strokePath(`${petals}M0,1450H1080`, GOLD[1], { width: 5 }),

@@ -158,7 +158,7 @@ export function drawPeacock(): SceneNode {
     createGroup(
       { enter: { delay: 6, duration: 44, scale: 0 } },
       drawCoverts(),
-      createGroup({ y: 56, scale: 0.86 }, drawBody()),
+      createGroup({ y: 44, scale: 0.86 }, drawBody()),
     ),
   );
 }

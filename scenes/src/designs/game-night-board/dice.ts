@@ -81,11 +81,14 @@ function drawRollingDie(
 
 export function drawDice(): SceneNode[] {
   return [
-    fillPath(
-      createBlob({ x: 430, y: 1004, radius: 140, radiusY: 44 }) +
-        createBlob({ x: 650, y: 1096, radius: 120, radiusY: 40 }),
-      '#a85c14',
-      { opacity: 0.6 },
+    createGroup(
+      { enter: { delay: 64, duration: 40 } },
+      fillPath(
+        createBlob({ x: 430, y: 1004, radius: 140, radiusY: 44 }) +
+          createBlob({ x: 650, y: 1096, radius: 120, radiusY: 40 }),
+        '#a85c14',
+        { opacity: 0.6 },
+      ),
     ),
     drawRollingDie(
       { x: 400, y: 812, rotation: -14, scale: 1.2 },
