@@ -18,7 +18,7 @@ const ALLOWED_KEYS: Record<string, string[]> = {
 
 type JsonObject = Record<string, unknown>;
 
-const findUnknownKeys = (object: JsonObject, allowedKeys: string[]) =>
+const findUnknownKeys = (object: JsonObject, allowedKeys: string[]): string[] =>
   Object.keys(object)
     .filter((key) => !allowedKeys.includes(key))
     .map((key) => `key=${key} is not portable`);

@@ -4,7 +4,6 @@ import {
   createCrescent,
   createEllipse,
   createGroup,
-  createPoseHold,
   createRandom,
   createScallop,
   createStar,
@@ -99,17 +98,15 @@ export function drawTomato(placement: Placement): SceneNode {
 function drawTwirl(): SceneNode[] {
   const fork =
     'M0,-30H96C130,-30 140,-10 176,-9L400,-22C440,-22 440,22 400,22L176,9C140,10 130,30 96,30H0V22H90V13H0V4H90V-4H0V-13H90V-22H0Z';
-  const turn: Keyframe[] = [
-    { frame: 20, rotation: 0 },
-    { frame: 150, rotation: 720 },
+  const keyframes: Keyframe[] = [
+    { frame: 20, rotation: 0, scale: 1 },
+    { frame: 150, rotation: 720, scale: 1.3 },
+    { frame: 180, scale: 1.3 },
+    { frame: 220, scale: 1 },
   ];
-  const swell = createPoseHold({ startFrame: 20, duration: 190, scale: 1.3 });
   return [
     createGroup(
-      {
-        enter: { delay: 50, duration: 40, scale: 0 },
-        timeline: { keyframes: [...turn, ...swell.map(({ frame, scale }) => ({ frame, scale }))] },
-      },
+      { enter: { delay: 50, duration: 40, scale: 0 }, timeline: { keyframes } },
       fillPath(createEllipse({ radius: 78 }), PASTA[0]),
       [0, 130, 250].map((angle) => drawStrands(createBundle(getPolarPoint(12, angle), 74, angle))),
       drawStrands('M60,40C40,110 -50,120 -104,76'),
@@ -127,29 +124,20 @@ function drawTwirl(): SceneNode[] {
 function drawParmesan(): SceneNode[] {
   return mapRange(3, (index) => {
     const startFrame = 110 + index * 16;
-    const keyframes: Keyframe[] = [
-      { frame: startFrame, scale: 1.8, rotation: -30, opacity: 0, easing: 'out' },
+    const fadeOut: Keyframe[] = [
+      { frame: 30, opacity: 1 },
+      { frame: 70, opacity: 0, scale: 1 },
+    ];
+    const sprinkle: Keyframe[] = [
+      { frame: startFrame, scale: 1.8, opacity: 0, easing: 'out' },
       { frame: startFrame + 14, opacity: 1 },
-      { frame: startFrame + 40, scale: 1, rotation: 0 },
+      { frame: startFrame + 40, scale: 1 },
     ];
     const flakes = stampPath(
       'M-9,-3L7,-6L10,3L-6,6Z',
       scatterPoints(createEllipse({ radius: 190 }), { count: 12, minDistance: 40, seed: index }),
     );
-    return createGroup(
-      {
-        timeline: {
-          keyframes: [
-            { frame: 30, opacity: 1, scale: 1 },
-            { frame: 70, opacity: 0, scale: 1 },
-            { frame: 0, rotation: 0 },
-            { frame: 70, rotation: 0 },
-            ...keyframes,
-          ],
-        },
-      },
-      fillPath(flakes, CHINA),
-    );
+    return createGroup({ timeline: { keyframes: [...fadeOut, ...sprinkle] } }, fillPath(flakes, CHINA));
   });
 }
 

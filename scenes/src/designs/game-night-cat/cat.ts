@@ -24,7 +24,7 @@ function drawEyes(): SceneNode {
     { frame: 212, x: 0 },
   ];
   return createGroup(
-    { x: -10, timeline: { keyframes: [...createBlink({ startFrame: 150, duration: 26 })] } },
+    { x: -10, timeline: { keyframes: createBlink({ startFrame: 150, duration: 26 }) } },
     fillPath(eyes, GOLD[1]),
     createGroup(
       { x: -12, timeline: { keyframes: glance } },
