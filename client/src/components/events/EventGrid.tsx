@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RefreshControl } from '@/components/ui/RefreshControl';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
@@ -29,13 +29,13 @@ const CARD_BY_STATUS = { sent: EventPoster, draft: DraftCard, past: PastEventCar
 const MIN_CARD_WIDTH = 330;
 
 export function EventGrid({ events, emptyView, ...handlers }: EventGridProps): ReactElement {
-  const [size, handleLayout] = useMeasuredSize();
-  const { mode, fold } = useLayoutMode();
+  const { mode, fold, width } = useLayoutMode();
+  const insets = useSafeAreaInsets();
   const bottomInset = useTabBarInset();
   const refreshProps = usePullToRefresh(refreshAll);
   const now = useNow();
 
-  const gridWidth = size.width - 2 * spacing.screen;
+  const gridWidth = Math.min(width - insets.left - insets.right, sizes.gridMaxWidth) - 2 * spacing.screen;
   // On a book-shaped foldable the gutter between two columns lies on the fold.
   const gap = mode === 'book' ? 2 * spacing.screen + (fold?.bounds.width ?? 0) : spacing.lg;
   const minCardWidth = mode === 'book' ? gridWidth : MIN_CARD_WIDTH;
@@ -56,27 +56,22 @@ export function EventGrid({ events, emptyView, ...handlers }: EventGridProps): R
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.grid}>
-      {gridWidth > 0 && (
-        <FlashList
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.kind}
-          ListEmptyComponent={emptyView}
-          refreshControl={<RefreshControl {...refreshProps} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomInset }}
-        />
-      )}
-    </View>
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      ListEmptyComponent={emptyView}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomInset }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
   year: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { flexDirection: 'row', paddingBottom: spacing.lg },
 });

@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GuestUpdateNotice } from '@/components/editor/GuestUpdateNotice';
 import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Button } from '@/components/ui/Button';
@@ -56,6 +57,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
       }
     >
       <EventSummary event={event} />
+      <GuestUpdateNotice eventId={eventId} />
       {event.hasHeldEdits && (
         <Notice
           tone="maybe"

@@ -71,12 +71,13 @@ function getMenuActions(event: EventListing, openSheet: EventSheetsState['openSh
   const preview = { label: 'Preview', icon: Play, onPress: () => openEventScreen(event.id, 'preview') };
   const replies = { label: 'Replies', icon: MailOpen, onPress: () => openReplies(event.id) };
   const thank = { label: 'Say thanks', icon: Heart, onPress: () => openEventScreen(event.id, 'thank-you') };
+  const update = { label: 'Message your guests', icon: MessageCircle, onPress: () => openSend(event.id, 'update') };
   const duplicate = { label: 'Duplicate', icon: Copy, onPress: () => openSheet('reuse', event) };
   const reuse = { ...duplicate, label: 'Reuse', icon: Repeat };
   const remove = { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => openSheet('delete', event) };
   return {
     draft: [edit, preview, duplicate, remove],
-    sent: [replies, edit, preview, duplicate, remove],
+    sent: [replies, edit, update, duplicate, remove],
     past: [reuse, thank, replies, remove],
   }[event.status];
 }

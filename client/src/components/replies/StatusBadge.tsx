@@ -9,17 +9,22 @@ import type { ReactElement } from 'react';
 
 import type { GuestStatus } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
-import type { Tone } from '@/constants/colors';
+import type { ColorName, Tone } from '@/constants/colors';
+import { formatStatus } from '@/lib/replies/replyText';
 
-export const STATUS_DISPLAYS: Record<GuestStatus, { label: string; tone: Tone; icon: LucideIcon }> = {
-  yes: { label: 'Yes', tone: 'yes', icon: Check },
-  maybe: { label: 'Maybe', tone: 'maybe', icon: CircleQuestionMark },
-  no: { label: 'No', tone: 'no', icon: X },
-  waiting: { label: 'Waiting', tone: 'waiting', icon: Eye },
-  unopened: { label: 'Unopened', tone: 'neutral', icon: Mail },
-  unsent: { label: 'Not sent', tone: 'neutral', icon: Send },
+export const STATUS_STYLES: Record<
+  GuestStatus,
+  { tone: Tone; icon: LucideIcon; barColor: ColorName; textColor: ColorName }
+> = {
+  yes: { tone: 'yes', icon: Check, barColor: 'yes', textColor: 'yes' },
+  maybe: { tone: 'maybe', icon: CircleQuestionMark, barColor: 'maybe', textColor: 'maybe' },
+  no: { tone: 'no', icon: X, barColor: 'no', textColor: 'no' },
+  waiting: { tone: 'waiting', icon: Eye, barColor: 'waiting', textColor: 'waiting' },
+  unopened: { tone: 'neutral', icon: Mail, barColor: 'unopened', textColor: 'text' },
+  unsent: { tone: 'neutral', icon: Send, barColor: 'control', textColor: 'text' },
 };
 
-export function StatusBadge({ status }: { status: GuestStatus }): ReactElement {
-  return <Badge {...STATUS_DISPLAYS[status]} />;
+export function StatusBadge({ status, partySize = 1 }: { status: GuestStatus; partySize?: number }): ReactElement {
+  const { tone, icon } = STATUS_STYLES[status];
+  return <Badge label={formatStatus({ status, partySize })} tone={tone} icon={icon} />;
 }

@@ -1,0 +1,37 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CardArtwork } from '@/components/invitation/CardArtwork';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
+import { applyOpacity, colors } from '@/constants/colors';
+import { getDesign, getOccasion } from '@/lib/catalog';
+import type { EventListing } from '@/lib/events/eventListing';
+
+/** The share of the artwork's height that lies above the backdrop: its border and most of the empty title zone. */
+const TOP_CROP_RATIO = 0.18;
+const SCRIM_LOCATIONS = [0, 0.4, 0.75, 1] as const;
+
+/** A band of the event's artwork across the window, tinted and faded so that text on it stays readable. */
+export function ArtworkBackdrop({ event, height }: { event: EventListing; height: number }): ReactElement {
+  const artworkHeight = useWindowDimensions().width / CARD_ASPECT_RATIO;
+  const [washColor] = getOccasion(event.occasionId).wash;
+  const scrimColors = [
+    applyOpacity(washColor, 0.85),
+    applyOpacity(washColor, 0.55),
+    applyOpacity(colors.canvas, 0.72),
+    colors.canvas,
+  ] as const;
+  return (
+    <View aria-hidden style={[styles.backdrop, { height }]}>
+      <View style={{ height: artworkHeight, marginTop: -artworkHeight * TOP_CROP_RATIO }}>
+        <CardArtwork designId={getDesign(event.designId, event.occasionId).id} isPlaying={false} replayCount={0} />
+      </View>
+      <LinearGradient colors={scrimColors} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
+});
