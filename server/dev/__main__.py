@@ -7,7 +7,7 @@ from dev.database import DEFAULT_DATABASE_URL, prepare_database
 from dev.inbox import Inbox
 from dev.network import find_lan_address
 from dev.sample_data import SAMPLE_EMAIL, SAMPLE_PASSWORD, seed_sample_data
-from festoon.config import EnvironmentSettings
+from festoon.config import DatabaseUrl, EnvironmentSettings
 from festoon.server import run_server
 
 ALL_INTERFACES = "0.0.0.0"  # noqa: S104
@@ -16,7 +16,7 @@ ALL_INTERFACES = "0.0.0.0"  # noqa: S104
 class DevOptions(EnvironmentSettings):
     host: str = ALL_INTERFACES
     port: int = 8000
-    database_url: str = DEFAULT_DATABASE_URL
+    database_url: DatabaseUrl = DEFAULT_DATABASE_URL
     public_url: str | None = None
     sample_data: bool = True
     rate_limit_multiplier: int = 1000

@@ -45,7 +45,7 @@ EVENT_DURATION = timedelta(hours=4)
 
 async def seed_sample_data(settings: Settings) -> None:
     """Does nothing when the test login exists."""
-    engine = create_database_engine(str(settings.database_url))
+    engine = create_database_engine(settings.database_url)
     async with create_session_factory(engine).begin() as session:
         if not await session.scalar(select(User.id).where(User.email == SAMPLE_EMAIL)):
             await create_sample_account(session, settings)

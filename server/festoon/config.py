@@ -1,8 +1,8 @@
 from email.utils import parseaddr
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, FilePath, HttpUrl, PostgresDsn, SecretStr, field_validator
+from pydantic import Field, FilePath, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -10,6 +10,9 @@ REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
+
+# Pydantic's PostgresDsn refuses the Unix-socket form, postgresql:///festoon.
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+asyncpg)?://")]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -20,7 +23,7 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     """Each field is read from the environment variable of the same name, in upper case."""
 
-    database_url: PostgresDsn
+    database_url: DatabaseUrl
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr
     public_url: HttpUrl

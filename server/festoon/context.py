@@ -26,7 +26,7 @@ class AppContext:
 
 
 def create_app_context(settings: Settings, receipt_verifier: ReceiptVerifier) -> AppContext:
-    database_url = str(settings.database_url)
+    database_url = settings.database_url
     engine = create_database_engine(database_url, pool_size=settings.database_pool_size)
     counter_engine = create_database_engine(
         database_url, pool_size=RATE_LIMIT_POOL_SIZE, autocommit=True

@@ -18,7 +18,7 @@ REQUIRED_NAMES = ["DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "SMTP_HOST", "MAIL
 @pytest.fixture(scope="module")
 def environment(settings):
     return {
-        "DATABASE_URL": str(settings.database_url),
+        "DATABASE_URL": settings.database_url,
         "SECRET_KEY": "0123456789abcdefghijklmnopqrstuvwxyz",
         "PUBLIC_URL": "https://festoon.example.com",
         "SMTP_HOST": settings.smtp_host,
@@ -60,6 +60,7 @@ def test_weak_secret_is_refused_without_being_printed(get_startup_error, secret_
         ("GOOGLE_LICENSE_KEY", "not a key"),
         ("APPLE_ROOT_CERTIFICATE", __file__),
         ("GUEST_PAGE_DIRECTORY", "missing"),
+        ("DATABASE_URL", "festoon"),
         ("MAIL_FROM", "Festoon"),
         ("PUBLIC_URL", "https://example.com/festoon"),
     ],
