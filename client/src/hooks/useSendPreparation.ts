@@ -3,18 +3,22 @@ import { useCallback, useEffect, useState } from 'react';
 import { ApiError, getErrorMessage, OfflineError } from '@/api/errors';
 import { getDeviceServices } from '@/device/services';
 import { getEventStatus } from '@/lib/events/eventStatus';
+import { exceedsGuestLimit } from '@/lib/plan';
 import { describeDraftProblem } from '@/lib/send/readiness';
 import { getSavedContent } from '@/lib/sync/document';
 import type { UnlockReason } from '@/lib/unlockMessages';
 import { eventStore, keepDraft } from '@/store/events';
 import { getGuests } from '@/store/guests';
+import { useNetworkStore } from '@/store/network';
 import type { QueueKey } from '@/store/sendQueues';
-import { useSessionStore } from '@/store/session';
+import { useIsSignedIn, useSessionStore } from '@/store/session';
 import { type PreparedSend, prepareSend } from '@/sync/prepareSend';
 
+import { ensureWithinPlan } from './guests/peopleActions';
 import { requestSignIn } from './requestSignIn';
 import { requestUnlock } from './requestUnlock';
 import { getAccount } from './useAccount';
+import { useEventSelector } from './useEvent';
 
 export type SendObstacle =
   | { status: 'signedOut' | 'ended' | 'offline' | 'deleted' }
@@ -76,16 +80,26 @@ async function tryPreparation(key: QueueKey): Promise<ReadyPreparation | SendObs
 }
 
 /** Opens sign-in or Unlock when the preparation needs it. Resolves to whether the host went through with it. */
-async function requestRemedy(preparation: SendPreparation): Promise<boolean> {
+async function requestRemedy(preparation: SendPreparation, eventId: string): Promise<boolean> {
   if (preparation.status === 'signedOut') return requestSignIn('send');
-  if (preparation.status === 'locked') return (await requestUnlock(preparation.reason)) === 'unlocked';
-  return false;
+  if (preparation.status !== 'locked') return false;
+  // The device can count fewer guests than the server does, and must not retry in a loop when it sees no excess.
+  if (
+    preparation.reason.kind === 'guests' &&
+    exceedsGuestLimit(getGuests(eventId).length, getAccount()?.unlocked ?? false)
+  ) {
+    return ensureWithinPlan(eventId);
+  }
+  return (await requestUnlock(preparation.reason)) === 'unlocked';
 }
 
 /** Takes an event from "the host pressed Send" to a queue with links, through sign-in and Unlock where needed. */
 export function useSendPreparation({ eventId, kind }: QueueKey): { preparation: SendPreparation; retry: () => void } {
   const [preparation, setPreparation] = useState<SendPreparation>({ status: 'preparing' });
   const [retryCount, setRetryCount] = useState(0);
+  const hasEvent = useEventSelector(eventId, () => true) ?? false;
+  const isSignedIn = useIsSignedIn();
+  const isAwaitingFirstSync = useNetworkStore((state) => isSignedIn && !state.hasAttemptedSync);
 
   const retry = useCallback(() => {
     setPreparation({ status: 'preparing' });
@@ -93,18 +107,19 @@ export function useSendPreparation({ eventId, kind }: QueueKey): { preparation: 
   }, []);
 
   useEffect(() => {
+    if (!hasEvent) return;
     let isCurrent = true;
     async function runPreparation(): Promise<void> {
       const result = await tryPreparation({ eventId, kind });
       if (!isCurrent) return;
       setPreparation(result);
-      if ((await requestRemedy(result)) && isCurrent) retry();
+      if ((await requestRemedy(result, eventId)) && isCurrent) retry();
     }
     void runPreparation();
     return () => {
       isCurrent = false;
     };
-  }, [eventId, kind, retry, retryCount]);
+  }, [eventId, kind, hasEvent, retry, retryCount]);
 
   const isOffline = preparation.status === 'offline';
   useEffect(
@@ -112,5 +127,6 @@ export function useSendPreparation({ eventId, kind }: QueueKey): { preparation: 
     [isOffline, retry],
   );
 
+  if (!hasEvent) return { preparation: { status: isAwaitingFirstSync ? 'preparing' : 'deleted' }, retry };
   return { preparation, retry };
 }

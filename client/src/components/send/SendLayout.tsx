@@ -1,6 +1,7 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextLink } from '@/components/ui/TextLink';
 import { sizes, spacing } from '@/constants/spacing';
@@ -55,41 +56,61 @@ function SingleColumn(props: SendLayoutProps): ReactElement {
   );
 }
 
-/** Two equal columns, so that a vertical fold runs between them. */
-function TwoColumns({
-  queueKey,
-  summary,
-  groupLinkCard,
-  footer,
-  recipients,
-  renderRecipient,
-}: SendLayoutProps): ReactElement {
+function RecipientColumn({ footer, recipients, currentIndex, renderRecipient }: SendLayoutProps): ReactElement {
+  const listRef = useRef<FlashListRef<Recipient>>(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const bottomMargin = useBottomMargin();
+
+  useEffect(() => {
+    if (!isListLoaded || currentIndex < 0) return;
+    void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
+  }, [isListLoaded, currentIndex]);
+
   return (
-    <SendFrame queueKey={queueKey} isScrollable={false} maxWidth={sizes.gridMaxWidth} contentStyle={styles.columns}>
-      <ScrollView
-        style={styles.column}
-        contentContainerStyle={[styles.listContent, styles.summary, { paddingBottom: bottomMargin }]}
-      >
-        {summary}
-        {groupLinkCard}
-      </ScrollView>
-      <View style={styles.column}>
-        <FlashList
-          data={recipients}
-          keyExtractor={getRecipientKey}
-          renderItem={renderRecipient}
-          contentContainerStyle={styles.listContent}
-        />
-        <View style={[styles.columnFooter, { paddingBottom: bottomMargin }]}>{footer}</View>
-      </View>
-    </SendFrame>
+    <View style={styles.column}>
+      <FlashList
+        ref={listRef}
+        data={recipients}
+        keyExtractor={getRecipientKey}
+        renderItem={renderRecipient}
+        onLoad={() => setIsListLoaded(true)}
+        contentContainerStyle={styles.listContent}
+      />
+      <View style={[styles.columnFooter, { paddingBottom: bottomMargin }]}>{footer}</View>
+    </View>
   );
 }
 
 export function SendLayout(props: SendLayoutProps): ReactElement {
+  const { queueKey, summary, groupLinkCard } = props;
   const { mode } = useLayoutMode();
-  return mode === 'tablet' || mode === 'book' ? <TwoColumns {...props} /> : <SingleColumn {...props} />;
+  const insets = useSafeAreaInsets();
+  if (mode !== 'tablet' && mode !== 'book') return <SingleColumn {...props} />;
+
+  const summaryColumn = (
+    <ScrollView style={styles.column} contentContainerStyle={[styles.listContent, styles.summary]}>
+      {summary}
+      {groupLinkCard}
+    </ScrollView>
+  );
+  if (mode === 'book') {
+    const aside = (
+      <View style={[styles.aside, { paddingTop: insets.top }]}>
+        <RecipientColumn {...props} />
+      </View>
+    );
+    return (
+      <SendFrame queueKey={queueKey} isScrollable={false} aside={aside}>
+        {summaryColumn}
+      </SendFrame>
+    );
+  }
+  return (
+    <SendFrame queueKey={queueKey} isScrollable={false} maxWidth={sizes.gridMaxWidth} contentStyle={styles.columns}>
+      {summaryColumn}
+      <RecipientColumn {...props} />
+    </SendFrame>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -98,5 +119,6 @@ const styles = StyleSheet.create({
   listFooter: { gap: spacing.xxs, paddingTop: spacing.xxs },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
+  aside: { position: 'absolute', inset: 0 },
   columnFooter: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

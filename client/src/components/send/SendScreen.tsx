@@ -15,24 +15,28 @@ export function SendScreen(queueKey: QueueKey): ReactNode {
   // Messages describe what guests will see, which excludes edits that wait for "Save changes".
   const event = eventStore.useRecords((records) => {
     const document = records[queueKey.eventId];
-    return document && !document.isDeleted ? getSavedContent(document) : undefined;
+    return document && getSavedContent(document);
   });
-  const state = event ? preparation : ({ status: 'deleted' } as const);
 
-  if (state.status !== 'ready') {
+  if (preparation.status !== 'ready') {
     return (
       <SendFrame queueKey={queueKey}>
-        {state.status === 'preparing' ? (
+        {preparation.status === 'preparing' ? (
           <SendSkeleton />
         ) : (
-          <SendObstacleView eventId={queueKey.eventId} obstacle={state} onRetry={retry} />
+          <SendObstacleView eventId={queueKey.eventId} obstacle={preparation} onRetry={retry} />
         )}
       </SendFrame>
     );
   }
   return (
     event && (
-      <SendQueueView queueKey={queueKey} event={event} prepared={state.prepared} canSendText={state.canSendText} />
+      <SendQueueView
+        queueKey={queueKey}
+        event={event}
+        prepared={preparation.prepared}
+        canSendText={preparation.canSendText}
+      />
     )
   );
 }
