@@ -15,7 +15,7 @@ interface ModalProps {
   onDismiss?: () => void;
   containerComponent?: ComponentType<{ children: ReactNode }>;
   backdropComponent?: ComponentType;
-  footerComponent?: (props: object) => ReactNode;
+  footerComponent?: ComponentType;
   children: ReactNode;
 }
 
@@ -25,7 +25,7 @@ function BottomSheetModal({
   onDismiss,
   containerComponent: Container = Fragment,
   backdropComponent: Backdrop,
-  footerComponent,
+  footerComponent: Footer,
   children,
 }: ModalProps) {
   const [isDismissed, setIsDismissed] = useState(false);
@@ -39,7 +39,7 @@ function BottomSheetModal({
     <Container>
       {Backdrop && <Backdrop />}
       {children}
-      {footerComponent?.({})}
+      {Footer && <Footer />}
     </Container>
   );
 }

@@ -2,8 +2,6 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -24,12 +22,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { useFoldInset } from '@/hooks/useFoldInset';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useBottomMargin } from '@/hooks/useTabBarInset';
 import { confirm } from '@/store/confirm';
 
 import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
+import { useSheetFooter } from './useSheetFooter';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -78,7 +76,7 @@ function MountedSheet({
   const sideMargin = Math.max(0, (useWindowDimensions().width - foldInset - sizes.formMaxWidth) / 2);
   const topInset = useSafeAreaInsets().top + spacing.md;
   const bottomMargin = useBottomMargin();
-  const [footerSize, handleFooterLayout] = useMeasuredSize();
+  const { Footer, footerHeight } = useSheetFooter(footer, isOpen);
 
   // The modal keeps the callbacks that it had when it began to close.
   const latest = useRef({ isOpen, onClose, onClosed, onUnmount, hasUnsavedChanges });
@@ -145,14 +143,6 @@ function MountedSheet({
     [requestClose],
   );
 
-  const renderFooter = (footerProps: BottomSheetFooterProps): ReactElement => (
-    <BottomSheetFooter {...footerProps}>
-      <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: bottomMargin }]}>
-        {footer}
-      </View>
-    </BottomSheetFooter>
-  );
-
   const header = (
     <View style={styles.header}>
       {leading}
@@ -188,7 +178,7 @@ function MountedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      footerComponent={footer ? renderFooter : undefined}
+      footerComponent={footer ? Footer : undefined}
       style={{ marginLeft: sideMargin, marginRight: sideMargin + foldInset }}
     >
       {isFullHeight ? (
@@ -198,7 +188,7 @@ function MountedSheet({
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: footer ? footerSize.height + spacing.md : bottomMargin }]}>
+          <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.md : bottomMargin }]}>
             {header}
             {children}
           </View>
@@ -244,5 +234,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, gap: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
-  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, gap: spacing.md, backgroundColor: colors.card },
 });
