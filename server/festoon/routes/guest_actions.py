@@ -1,13 +1,18 @@
-"""What a guest writes. The token in the path is the only credential."""
+"""What the guest page calls once it is open. The token in the path is the only credential."""
 
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
+from fastapi.responses import HTMLResponse
 
 from festoon.routes.dependencies import ClientAddressDep, RateLimiterDep, SessionDep
+from festoon.routes.guest_pages import ReadConnectionDep
+from festoon.routes.page_response import render_page
+from festoon.routes.thank_yous import JPEG_CONTENT, PhotoId
 from festoon.schemas.errors import document_errors
 from festoon.schemas.guest_page import (
     ClaimsRequest,
+    DishAvailability,
     JoinRequest,
     JoinResponse,
     MatchRequest,
@@ -17,6 +22,8 @@ from festoon.schemas.replies import ReplyFields
 from festoon.services.guest_page.group_link import join_event
 from festoon.services.guest_page.group_text import match_guest
 from festoon.services.guest_page.links import check_event_not_ended, lock_guest_link
+from festoon.services.guest_page.queries import load_all_attendees, load_guest_view
+from festoon.services.guest_page.thank_you import load_photo
 from festoon.services.rate_limits import RateLimit
 from festoon.services.reply_writes import record_guest_open, save_claims, save_reply
 
@@ -83,3 +90,31 @@ async def match_group_text_number(
     await rate_limiter.enforce(MATCH_ADDRESS_LIMIT, client_address)
     await rate_limiter.enforce(MATCH_LINK_LIMIT, token)
     return await match_guest(session, token, body)
+
+
+@router.get("/g/{token}/attendees", response_class=HTMLResponse, responses=document_errors(410))
+async def get_attendee_list(
+    request: Request, token: str, connection: ReadConnectionDep
+) -> HTMLResponse:
+    """The items of the page's attendee list, for all attendees. Empty unless the host shows it."""
+    attendees = await load_all_attendees(connection, token)
+    return render_page(request, "pages/parts/attendee_items.html", {"attendees": attendees})
+
+
+@router.get("/g/{token}/dishes", responses=document_errors(410))
+async def get_dish_availability(
+    token: str, connection: ReadConnectionDep
+) -> list[DishAvailability]:
+    view = await load_guest_view(connection, token)
+    return [DishAvailability.model_validate(dish) for dish in view.dishes]
+
+
+@router.get(
+    "/g/{token}/photos/{photoId}",
+    response_class=Response,
+    responses={200: {"content": JPEG_CONTENT}, **document_errors(404, 410)},
+)
+async def get_guest_photo(token: str, photo_id: PhotoId, connection: ReadConnectionDep) -> Response:
+    jpeg = await load_photo(connection, await load_guest_view(connection, token), photo_id)
+    headers = {"Cache-Control": "private, max-age=3600", "X-Robots-Tag": "noindex"}
+    return Response(jpeg, headers=headers, media_type="image/jpeg")

@@ -24,6 +24,7 @@ from festoon import limits
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 E164_NUMBER = re.compile(r"\+[1-9][0-9]{4,18}")
 TIME_ZONE_NAMES = frozenset(available_timezones())
+INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com."
 MIN_YEAR = 1970
 MAX_YEAR = 2200
 MAX_REVISION = 2**31 - 1
@@ -53,10 +54,13 @@ def reject_blank_name(value: str) -> str:
 
 
 def normalize_email(value: str) -> str:
+    # Some mail servers decode an RFC 2047 encoded word, and so deliver to another address.
+    if "=?" in value:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     try:
         return validate_email(value.strip(), check_deliverability=False).normalized.lower()
     except EmailNotValidError as error:
-        raise ValueError("Enter an email address like name@example.com.") from error
+        raise ValueError(INVALID_EMAIL_MESSAGE) from error
 
 
 def check_email(value: str) -> str:

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.enums import ChangeSubject
 from festoon.schemas.live import LiveChange
 
 CHANGES_CHANNEL = "festoon_changes"
+NOTIFY = select(func.pg_notify(CHANGES_CHANNEL, bindparam("payload")))
 
 
 async def notify_change(
@@ -19,7 +20,7 @@ async def notify_change(
     """Tell the devices of `owner_id` about a change. PostgreSQL delivers it on commit."""
     change = LiveChange(type="changed", subject=subject, id=subject_id, revision=revision)
     payload = f"{owner_id} {change.model_dump_json()}"
-    await session.execute(select(func.pg_notify(CHANGES_CHANNEL, payload)))
+    await session.execute(NOTIFY, {"payload": payload})
 
 
 def parse_change(payload: str) -> tuple[UUID, LiveChange]:

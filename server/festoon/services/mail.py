@@ -2,8 +2,9 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from dataclasses import dataclass
 from email import policy
-from email.headerregistry import Address
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 
@@ -26,27 +27,40 @@ class MailDeliveryError(UnavailableError):
     message = "We couldn't send the email just now. Please try again in a moment."
 
 
+@dataclass(frozen=True)
+class Mail:
+    recipient: str
+    message: EmailMessage
+
+
+def encode_subject(subject: str) -> str:
+    is_plain = subject.isascii() and subject.isprintable() and "=?" not in subject
+    return Header(subject, "us-ascii" if is_plain else "utf-8", header_name="Subject").encode()
+
+
 def create_mail(
-    settings: Settings, recipient: str, subject: str, template_name: str, **context: object
-) -> EmailMessage:
+    settings: Settings, email: str, subject: str, template_name: str, **context: object
+) -> Mail:
     """Render `mail/<template_name>.txt` and `.html` as the two parts of one message."""
-    address = validate_email(recipient, check_deliverability=False)
+    address = validate_email(email, check_deliverability=False)
+    recipient = address.ascii_email or address.normalized
     sender_domain = parseaddr(settings.mail_from)[1].rpartition("@")[2]
-    # A line break in a host's title must not start a new header.
     subject = " ".join(subject.split())
 
-    mail = EmailMessage(MAIL_POLICY)
-    mail["From"] = settings.mail_from
-    mail["To"] = Address(username=address.local_part, domain=address.ascii_domain)
-    mail["Subject"] = subject
-    mail["Date"] = format_datetime(get_current_time())
-    mail["Message-ID"] = make_msgid(domain=sender_domain)
-    mail["Auto-Submitted"] = "auto-generated"
+    message = EmailMessage(MAIL_POLICY)
+    message["From"] = settings.mail_from
+    # Assignment decodes "=?utf-8?q?=0A?=" in a user's text, and the result can start a new header.
+    message.set_raw("To", recipient)
+    message.set_raw("Subject", encode_subject(subject))
+    message["Date"] = format_datetime(get_current_time())
+    message["Message-ID"] = make_msgid(domain=sender_domain)
+    message["Auto-Submitted"] = "auto-generated"
 
     context |= {"subject": subject, "privacy_url": settings.build_public_url("/privacy")}
-    mail.set_content(render_template(f"mail/{template_name}.txt", **context))
-    mail.add_alternative(render_template(f"mail/{template_name}.html", **context), subtype="html")
-    return mail
+    message.set_content(render_template(f"mail/{template_name}.txt", **context))
+    html = render_template(f"mail/{template_name}.html", **context)
+    message.add_alternative(html, subtype="html")
+    return Mail(recipient, message)
 
 
 def connect_smtp(settings: Settings) -> smtplib.SMTP:
@@ -57,16 +71,16 @@ def connect_smtp(settings: Settings) -> smtplib.SMTP:
     return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
 
 
-def deliver_mail(settings: Settings, mail: EmailMessage) -> None:
+def deliver_mail(settings: Settings, mail: Mail) -> None:
     with connect_smtp(settings) as smtp:
         if settings.smtp_security == "starttls":
             smtp.starttls(context=ssl.create_default_context())
         if settings.smtp_username:
             smtp.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-        smtp.send_message(mail)
+        smtp.send_message(mail.message, to_addrs=[mail.recipient])
 
 
-async def send_mail(settings: Settings, mail: EmailMessage) -> None:
+async def send_mail(settings: Settings, mail: Mail) -> None:
     try:
         await asyncio.to_thread(deliver_mail, settings, mail)
     except OSError as error:

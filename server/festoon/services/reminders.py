@@ -3,7 +3,6 @@
 import smtplib
 from dataclasses import dataclass
 from datetime import timedelta
-from email.message import EmailMessage
 from uuid import uuid4
 
 from sqlalchemy import exists, func, or_, select, update
@@ -18,7 +17,7 @@ from festoon.enums import SentKind, SentVia
 from festoon.schemas.sending import SentRecordRequest
 from festoon.services.guest_page.schedule import format_schedule
 from festoon.services.links import IS_PERSONAL_TOKEN
-from festoon.services.mail import MailDeliveryError, create_mail, send_mail
+from festoon.services.mail import Mail, MailDeliveryError, create_mail, send_mail
 from festoon.services.sent_records import add_sent_record
 from festoon.services.signed_tokens import sign_token
 from festoon.services.tokens import build_guest_url
@@ -104,7 +103,7 @@ async def update_guest(session: AsyncSession, guest: Guest, **values: object) ->
     )
 
 
-def create_reminder_mail(settings: Settings, reminder: DueReminder) -> EmailMessage:
+def create_reminder_mail(settings: Settings, reminder: DueReminder) -> Mail:
     event, guest = reminder.event, reminder.guest
     if event.start_at is None or guest.email is None:
         raise ValueError(f"guest_id={guest.id} has no start_at or no email")
@@ -125,8 +124,8 @@ def create_reminder_mail(settings: Settings, reminder: DueReminder) -> EmailMess
         opt_out_url=opt_out_url,
     )
     # Assigning the header would fold the long URL into encoded words, which mail clients ignore.
-    mail.set_raw("List-Unsubscribe", f"<{opt_out_url}>")
-    mail["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    mail.message.set_raw("List-Unsubscribe", f"<{opt_out_url}>")
+    mail.message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     return mail
 
 

@@ -12,6 +12,6 @@
 <p style="margin:0;color:#ABA198;font-size:14px">No app or account needed.</p>
 {% endblock %}
 {% block footer %}
-You’re getting this because <bdi>{{ host_name }}</bdi> invited you.
+You’re getting this because <bdi>{{ host_name }}</bdi> invited you.<br />
 <a href="{{ opt_out_url }}" style="color:#ABA198">Stop reminders</a>
 {% endblock %}
