@@ -9,6 +9,7 @@ import type { PeopleTarget } from '@/store/people';
 
 import { ButtonPair } from './ButtonPair';
 import { PersonFields } from './PersonFields';
+import { SheetAutoFocus } from './SheetAutoFocus';
 
 interface AddPersonSheetProps {
   target: PeopleTarget;
@@ -60,6 +61,7 @@ export function AddPersonSheet({ target, isOpen, onClose }: AddPersonSheetProps)
       }
     >
       <PersonFields form={form} nameRef={nameRef} onSubmit={() => submit(false)} />
+      <SheetAutoFocus inputRef={nameRef} />
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ export function CarriedNotesCard({ notes, isReviewing, onReview }: CarriedNotesC
           {formatCount(notes.guests.length, 'personal note')} from last time
         </Text>
         <Text variant="small" color="textSecondary">
-          Guests will see these on the new invitation unless you change them.
+          Notes appear on the new invitation unless you change them.
         </Text>
       </View>
       <View style={styles.actions}>

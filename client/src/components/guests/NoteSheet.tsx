@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import { updatePerson, type PeopleTarget, type StoredPerson } from '@/store/peop
 import { showToast } from '@/store/toast';
 
 import { ButtonPair } from './ButtonPair';
+import { SheetAutoFocus } from './SheetAutoFocus';
 
 interface NoteSheetProps {
   target: PeopleTarget;
@@ -22,6 +24,7 @@ interface NoteSheetProps {
 export function NoteSheet({ target, guest, isOpen, onClose }: NoteSheetProps): ReactElement {
   const savedNote = guest.note ?? '';
   const [note, setNote] = useState(savedNote);
+  const inputRef = useRef<TextInput>(null);
   const firstName = getFirstName(guest.name);
 
   function saveNote(): void {
@@ -62,8 +65,9 @@ export function NoteSheet({ target, guest, isOpen, onClose }: NoteSheetProps): R
         maxLength={limits.noteLength}
         textVariant="note"
         multiline
-        autoFocus
+        ref={inputRef}
       />
+      <SheetAutoFocus inputRef={inputRef} />
     </Sheet>
   );
 }

@@ -98,7 +98,7 @@ export function PeopleSelectList<T extends SelectablePerson>({
           trailing={
             <>
               {renderTrailing?.(person)}
-              {disabledLabel ? <Badge label={disabledLabel} /> : <SelectionMark isSelected={isSelected} />}
+              {disabledLabel ? <Badge label={disabledLabel} tone="light" /> : <SelectionMark isSelected={isSelected} />}
             </>
           }
         />

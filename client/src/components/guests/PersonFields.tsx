@@ -22,7 +22,6 @@ export const PERSON_FIELD_PROPS = {
 interface PersonFieldsProps {
   form: PersonForm;
   onSubmit: () => void;
-  /** Given for a new person, whose name field takes the focus. */
   nameRef?: Ref<TextInput>;
 }
 
@@ -41,12 +40,7 @@ export function PersonFields({ form, onSubmit, nameRef }: PersonFieldsProps): Re
 
   return (
     <>
-      <TextField
-        {...getFieldProps('name')}
-        ref={nameRef}
-        autoFocus={!!nameRef}
-        onSubmitEditing={() => phoneRef.current?.focus()}
-      />
+      <TextField {...getFieldProps('name')} ref={nameRef} onSubmitEditing={() => phoneRef.current?.focus()} />
       <TextField {...getFieldProps('phone')} ref={phoneRef} onSubmitEditing={() => emailRef.current?.focus()} />
       <TextField {...getFieldProps('email')} ref={emailRef} returnKeyType="done" onSubmitEditing={onSubmit} />
     </>

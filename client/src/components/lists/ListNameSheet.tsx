@@ -1,5 +1,7 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
+import { SheetAutoFocus } from '@/components/guests/SheetAutoFocus';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -22,6 +24,7 @@ export function ListNameSheet({
   ...sheetProps
 }: ListNameSheetProps): ReactElement {
   const { validate, ...fieldProps } = useListNameField(initialName);
+  const inputRef = useRef<TextInput>(null);
 
   function submit(): void {
     const name = validate();
@@ -40,13 +43,13 @@ export function ListNameSheet({
         label="List name"
         placeholder="Family, Book club, Neighbors…"
         maxLength={limits.nameLength}
-        autoFocus={!children}
+        ref={inputRef}
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submit}
         {...fieldProps}
       />
-      {children}
+      {children || <SheetAutoFocus inputRef={inputRef} />}
     </Sheet>
   );
 }

@@ -153,11 +153,11 @@ export async function removePerson(target: PeopleTarget, person: StoredPerson): 
     }));
   if (isCancelled) return;
 
-  const index = getPeople(target).findIndex(({ id }) => id === person.id);
   editPeople(target, (people) => people.filter(({ id }) => id !== person.id));
   const restorePerson = (): void => {
+    // The server appends a guest that it has deleted, so the former index would not survive the next sync.
     const people = getPeople(target).filter(({ id }) => id !== person.id);
-    saveMergedPeople(target, [...people.slice(0, index), person, ...people.slice(index)]);
+    saveMergedPeople(target, [...people, person]);
   };
   showToast(`Removed ${person.name}`, hasLink ? {} : { action: { label: 'Undo', onPress: restorePerson } });
 }

@@ -4,6 +4,7 @@ import {
   FULL_NAME_TERMS,
   GENERIC_CONTACT_TERMS,
   isContactLabelWord,
+  isNameLikeWord,
   MOBILE_TERMS,
   normalizeTerm,
   QUALIFIER_TERMS,
@@ -16,6 +17,8 @@ const LEADING_PUNCTUATION = /^(?:[^\p{L}\d"“'‘]|\p{Extended_Pictographic})+|
 const TRAILING_PUNCTUATION = /(?<![^\p{L}\p{M}\d.)"”'’])[^\p{L}\p{M}\d.)"”'’]+$| ?\.{2,}$/u;
 const ENCLOSING_QUOTES = /^["“'‘]+([^]*?)["”'’]+$/;
 const LINK_SCHEME = /\b(?:mailto|tel|sms):\/*$/i;
+const STREET_ADDRESS_OR_PARTY_SIZE = /(?<=\p{L}\.?"?)(?:[,;\t|] ?"?\d+[a-z]? \p{L}.*| \+ ?\d(?=\W*$))/u;
+const NAME_LIKE_LABEL = /\b(?:Handy|Mob|Cep)\.? ?: *$/;
 const LABEL_BEFORE_COLON = /^([^:]{1,30}):\s*(?=\S)/;
 const PARENTHESIZED_SUFFIX = /\s?[([]([^()[\]]{1,20})[)\]]$/;
 /** Longer text is reported as a name that is too long; the patterns above are not linear in its length. */
@@ -24,6 +27,7 @@ const INITIAL_LABELS = new Set(['m', 'c', 'h', 'w', 't', 'p', 'e']);
 
 /** Tells whether `text` only says what kind of contact follows: "Mobile", "Home phone", "E-mail address". */
 export function isContactLabel(text: string): boolean {
+  if (isNameLikeWord(text.replace(/^, /, ''))) return false;
   const term = normalizeTerm(text);
   if (GENERIC_CONTACT_TERMS.has(term) || INITIAL_LABELS.has(term)) return true;
   return term !== '' && term.split(' ').every((word) => isContactLabelWord(word) || QUALIFIER_TERMS.has(word));
@@ -65,7 +69,7 @@ function stripLeadingLabel(cell: string): string {
 }
 
 function isNamePart(cell: string): boolean {
-  return LETTER.test(cell) && !FILLER_TERMS.has(normalizeTerm(cell));
+  return LETTER.test(cell) && (isNameLikeWord(cell) || !FILLER_TERMS.has(normalizeTerm(cell)));
 }
 
 /** Returns the name in the text beside a contact, without separators, quotes and labels; '' when there is none. */
@@ -74,6 +78,8 @@ export function extractName(text: string): string {
   if (text.length > MAX_ANALYZED_LENGTH) return text.trim();
   const cells = text
     .replace(LINK_SCHEME, '')
+    .replace(STREET_ADDRESS_OR_PARTY_SIZE, '')
+    .replace(NAME_LIKE_LABEL, '')
     .split(CELL_SEPARATOR)
     .map((cell) => trimPunctuation(stripLeadingLabel(cell).replace(/ +/g, ' ')))
     .filter(isNamePart);

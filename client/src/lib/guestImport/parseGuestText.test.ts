@@ -59,6 +59,9 @@ describe('one person a line', () => {
     'Mia Cole، ٤١٥٥٥٥٠١١١',
     'Mia Cole ४१५ ५५५ ०१११',
     'Mia Cole 📞 415-555-0111',
+    'Mia Cole +1, 415-555-0111',
+    'Mia Cole, Handy: 415-555-0111',
+    'Mia Cole, 12 Elm St, Springfield, 94110, 415-555-0111',
   ])('reads the phone in %j', (text) => expectGuests(text, [mia]));
 
   it.each([
@@ -71,6 +74,7 @@ describe('one person a line', () => {
     'Mia Cole <mia@example.com<mailto:mia@example.com>>',
     "'Mia Cole' <mia@example.com>",
     'To: Mia Cole <mia@example.com>',
+    'Mia Cole &lt;mia@example.com&gt;',
     'Mia Cole e-mail: mia@example.com',
   ])('reads the email in %j', (text) => expectGuests(text, [miaByEmail]));
 
@@ -103,6 +107,9 @@ describe('one person a line', () => {
     '1️⃣ ',
   ])('drops the list marker %j', (marker) => expectGuests(`${marker}Mia Cole 415-555-0111`, [mia]));
 
+  it('separates a Chinese name from the address that follows it', () =>
+    expectGuests('李明ming@example.com', [{ name: '李明', email: 'ming@example.com' }]));
+
   it('drops a list number before a phone', () => expectGuests('1. 415-555-0111 Mia Cole', [mia]));
 
   it.each(['\n', '\r\n', '\r', '\u2028', '\u2029', '\v', '\n\n \n'])('splits lines at %j', (lineBreak) =>
@@ -121,6 +128,9 @@ describe('one person a line', () => {
     'Robert "Bob" Cole',
     'Mia (from yoga)',
     'Jo Home',
+    'Jo Handy',
+    'Mel',
+    'Nan',
     'Mia C',
     "'Ofa Tonga",
   ])('keeps the name %j', (name) => expectGuests(`${name}, 415-555-0111`, [{ ...mia, name }]));
@@ -154,6 +164,9 @@ describe('several people a line', () => {
     '415-555-0111 Mia Cole, 415-555-0122 Raj Patel',
     'Mia Cole\t415-555-0111\tRaj Patel\t415-555-0122',
   ])('reads %j', (text) => expectGuests(text, [mia, raj]));
+
+  it('reads an address list that was wrapped inside its entries', () =>
+    expectGuests('Mia Cole\n <mia@example.com>, Raj\nPatel <raj@example.com>', [miaByEmail, rajByEmail]));
 
   it('keeps commas inside the names of an address list', () =>
     expectGuests('"Cole, Mia" <mia@example.com>, Patel, Raj <raj@example.com>;', [
@@ -238,7 +251,7 @@ describe('tables', () => {
     expect(ignoredLines.map(({ text }) => text)).toEqual(['Picnic', 'Name,Phone']);
   });
 
-  it.each(['Guest list', 'Family:', '# Picnic'])('ignores the heading %j above plain lines', (heading) =>
+  it.each(['Guest list', 'Family:', '# Picnic', '```csv'])('ignores the heading %j above plain lines', (heading) =>
     expectGuests(`${heading}\nMia Cole 415-555-0111`, [mia]),
   );
 });

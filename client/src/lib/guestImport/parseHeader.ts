@@ -38,6 +38,7 @@ export const CONTACT_ROLES: readonly ColumnRole[] = ['mobile', 'phone', 'email',
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const CONTACT_DATA = /@|\d{3}/;
+const MAX_HEADER_LENGTH = 10_000;
 
 function getColumnRole(cell: string): ColumnRole {
   const term = normalizeTerm(cell);
@@ -66,11 +67,11 @@ export function splitRow(text: string, delimiter: string): string[] {
 
 /** Returns the delimiter and the column roles when `text` is a row of column headers. */
 export function parseHeader(text: string): TableHeader | null {
-  if (CONTACT_DATA.test(text)) return null;
+  if (text.length > MAX_HEADER_LENGTH || CONTACT_DATA.test(text)) return null;
   for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
     const roles = splitRow(text, delimiter).map(getColumnRole);
     const knownRoles = roles.filter((role) => NAME_ROLES.includes(role) || CONTACT_ROLES.includes(role));
-    const hasPlainHeader = roles.includes('fullName') || roles.includes('firstName');
+    const hasPlainHeader = /\bname\b/i.test(text);
     if (knownRoles.length >= 2 || (knownRoles.length === 1 && hasPlainHeader)) return { delimiter, roles };
   }
   return null;

@@ -13,6 +13,14 @@ type Section = { lines: SourceLine[] } & (
   | { format: 'vCard'; lineNumber: number }
 );
 
+const HTML_ENTITY = /&(?:lt|gt|amp|quot|nbsp);/g;
+const CHARACTERS_BY_ENTITY: Record<string, string> = {
+  '&lt;': '<',
+  '&gt;': '>',
+  '&amp;': '&',
+  '&quot;': '"',
+  '&nbsp;': ' ',
+};
 const VCARD_BEGIN = /^\s*BEGIN:VCARD\s*$/i;
 const VCARD_END = /^\s*END:VCARD\s*$/i;
 
@@ -60,6 +68,7 @@ function ignoreTitleLines(result: ReadResult): ReadResult {
 /** Splits pasted text into one unvalidated entry a person. */
 export function readEntries(pastedText: string, region: Region): ReadResult {
   const lines = normalizeText(pastedText)
+    .replace(HTML_ENTITY, (entity) => CHARACTERS_BY_ENTITY[entity] ?? entity)
     .split('\n')
     .map((text, index) => ({ text, lineNumber: index + 1 }));
   const sections = splitSections(lines);

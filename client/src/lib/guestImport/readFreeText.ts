@@ -10,12 +10,16 @@ import {
   FILLER_TERMS,
   FIRST_NAME_TERMS,
   FULL_NAME_TERMS,
+  isNameLikeWord,
   LAST_NAME_TERMS,
   normalizeTerm,
   TITLE_TERMS,
 } from './vocabulary';
 
 const LABELLED_LINE = /^([^:]{1,30}):/;
+/** A Markdown heading or code fence, or Excel's delimiter hint. */
+const MARKUP_LINE = /^(?:#+ |```|sep=.?$)/i;
+const UNFINISHED_ADDRESS = />[,;] *[^\s<>@][^<>@]*$/;
 const HEADER_DELIMITER = /[\t;|]|,(?=.*,)/;
 
 export function hasContent({ text }: SourceLine): boolean {
@@ -39,6 +43,18 @@ function joinLabelledNames(lines: SourceLine[]): SourceLine[] {
   return joinedLines;
 }
 
+/** Joins the lines of an address list that a mail client wrapped inside a person's name or before their address. */
+function unwrapAddressLines(lines: SourceLine[]): SourceLine[] {
+  const joinedLines: SourceLine[] = [];
+  lines.forEach((line, index) => {
+    const isWrapped = UNFINISHED_ADDRESS.test(lines[index - 1]?.text ?? '') && line.text.includes('<');
+    const previousLine = joinedLines.at(-1);
+    if (previousLine && (isWrapped || line.text.trimStart().startsWith('<'))) previousLine.text += ` ${line.text}`;
+    else joinedLines.push({ ...line });
+  });
+  return joinedLines;
+}
+
 function isHeaderWord(word: string): boolean {
   return [FULL_NAME_TERMS, FIRST_NAME_TERMS, LAST_NAME_TERMS].some((terms) => terms.has(word)) || isContactLabel(word);
 }
@@ -54,10 +70,10 @@ function isHeaderRow(entry: RawEntry, nextEntry: RawEntry): boolean {
 }
 
 function isHeading(entry: RawEntry, nextEntry: RawEntry | undefined, isFirstEntry: boolean): boolean {
-  if (entry.contacts.length > 0) return false;
+  if (entry.contacts.length > 0 || isNameLikeWord(entry.text)) return false;
   const term = normalizeTerm(entry.text);
   if (term.length > 1 && (isHeaderWord(term) || term.split(' ').every(isHeaderWord))) return true;
-  if (entry.text.startsWith('# ') || entry.text.startsWith('##') || /^sep=.?$/i.test(entry.text)) return true;
+  if (MARKUP_LINE.test(entry.text)) return true;
   if (!nextEntry?.name) return false;
   return (
     entry.text.endsWith(':') || (isFirstEntry && (containsTerm(term, TITLE_TERMS) || isHeaderRow(entry, nextEntry)))
@@ -67,7 +83,7 @@ function isHeading(entry: RawEntry, nextEntry: RawEntry | undefined, isFirstEntr
 /** Reads text that has no column header: one or several people a line, or one person over several lines. */
 export function readFreeText(lines: SourceLine[], region: Region): ReadResult {
   const ignoredLines: SourceLine[] = [];
-  const lineEntries = joinLabelledNames(lines.filter(hasContent)).flatMap((line) => {
+  const lineEntries = joinLabelledNames(unwrapAddressLines(lines.filter(hasContent))).flatMap((line) => {
     if (!DETAIL_LABEL_TERMS.has(getLabelTerm(line.text)) || line.text.includes('@')) return readLine(line, region);
     ignoredLines.push(line);
     return [];

@@ -5,7 +5,7 @@ import { tokenizeLine, type ContactToken } from './tokenizeLine';
 import type { RawContact, RawEntry, SourceLine } from './types';
 
 const LIST_MARKER =
-  /^[^\p{L}\d+("“'‘<[]*(?:(?:\[[ xX✓]?\]|(?:\d\u20e3)+|\(?\d{1,4}(?:[.):,;\t-]| )[ \t.)-]*(?=[\p{L}"“])(?![Ol]\d|\S*@)|\d{1,3}[.)\t]\s|\d{1,4}\t|[a-z][.)] |[A-Z]\) |o\t|\+ (?=\p{L}))\s*){0,2}/u;
+  /^[^\p{L}\d+("“'‘<[]*(?:(?:\[[ xX✓]?\]|(?:\d\u20e3)+|\(?\d{1,4}(?:[.):,;\t-]| )[ \t.)-]*(?=[\p{L}"“])(?![Ol]\d|\S*@)|\d{1,3}[.)\t]\s|\d{1,4}\t|(?:[a-z]|[ivx]{2,4})[.)] |[A-Z]\) |o\t|\+ (?=\p{L}))\s*){0,2}/u;
 const ADDRESS_HEADER = /^(?:to|cc|bcc|from):\s*/i;
 const CHAT_PREFIX = /^\[[\d/.:, apm-]{8,}\] [^:]{1,60}: /i;
 const ANGLE_BRACKET_OPENING = /<\s*(?:mailto:)?$/i;

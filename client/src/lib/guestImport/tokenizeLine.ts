@@ -38,6 +38,8 @@ const PHONE = `${SPREADSHEET_NUMBER}|${DIGIT_SEQUENCE}${EXTENSION}`;
 
 const EMAIL_PATTERN = new RegExp(EMAIL, 'gi');
 const PHONE_PATTERN = new RegExp(PHONE, 'gi');
+/** Chinese, Japanese and Korean text puts no space between a name and an address. */
+const UNSPACED_CJK_NAME = /[\u3040-\u9fff\uac00-\ud7a3](?=[\w.+-]+@)/g;
 const PHONE_BOUNDARY = /[ /]+/g;
 const MIN_PHONE_DIGIT_COUNT = 5;
 /** A shorter number that ends the line is still reported as an incomplete phone. */
@@ -92,7 +94,7 @@ function findPhones(text: string, hasEmail: boolean, region: Region): ContactMat
 
 /** Finds everything in a line that is meant as a phone or an email, valid or not, and the text around it. */
 export function tokenizeLine(line: string, region: Region): TokenizedLine {
-  const text = line.replace(NON_CONTACT, '');
+  const text = line.replace(NON_CONTACT, '').replace(UNSPACED_CJK_NAME, '$& ');
   const emails = [...text.matchAll(EMAIL_PATTERN)].map((match): ContactMatch => ({
     field: 'email',
     value: match[0],

@@ -76,6 +76,14 @@ export const TITLE_TERMS = createVocabulary(`
 export const FILLER_TERMS = createVocabulary(`
   yes, no, maybe, true, false, x, n a, none, null, nan, tbd, tbc, unknown, missing, and, or, at`);
 
+/** Labels and fillers that are also people's names. */
+const NAME_LIKE_TERMS = createVocabulary('mel, handy, cep, mob, nan, or');
+
+/** Tells whether `word` is capitalized as a name and can be one, although the vocabularies above have it. */
+export function isNameLikeWord(word: string): boolean {
+  return /^[A-Z][a-z]+$/.test(word) && NAME_LIKE_TERMS.has(word.toLowerCase());
+}
+
 export function containsTerm(term: string, vocabulary: ReadonlySet<string>): boolean {
   return term.split(' ').some((word) => vocabulary.has(word));
 }

@@ -4,8 +4,8 @@ import { normalizeText } from './normalizeText';
 const MAX_EMAIL_BYTES = 254;
 const MAX_LOCAL_PART_BYTES = 64;
 const MAX_LABEL_LENGTH = 63;
-/** Punycode is longer than its source; labels up to this length stay within MAX_LABEL_LENGTH. */
-const MAX_INTERNATIONAL_LABEL_LENGTH = 24;
+/** A label of up to this many UTF-8 bytes stays within MAX_LABEL_LENGTH in Punycode. */
+const MAX_INTERNATIONAL_LABEL_BYTES = 40;
 const LOCAL_PART_ATOM = /^[\p{L}\d!#$%&'*+/=?^_`{|}~-]+$/u;
 const ASCII_LABEL = /^[a-z\d-]+$/;
 const INTERNATIONAL_LABEL = /^[a-z\dß-öø-ÿąćčďęěğłńňőřśşšťůűźżžа-яёєіїά-ώ\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fa5-]+$/;
@@ -29,7 +29,7 @@ function countUtf8Bytes(text: string): number {
 function isValidDomainLabel(label: string): boolean {
   if (MISPLACED_HYPHEN.test(label)) return false;
   if (ASCII_LABEL.test(label)) return label.length <= MAX_LABEL_LENGTH;
-  return INTERNATIONAL_LABEL.test(label) && label.length <= MAX_INTERNATIONAL_LABEL_LENGTH;
+  return INTERNATIONAL_LABEL.test(label) && countUtf8Bytes(label) <= MAX_INTERNATIONAL_LABEL_BYTES;
 }
 
 function findEmailError(email: string): string | null {

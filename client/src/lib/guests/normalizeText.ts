@@ -1,7 +1,8 @@
 const NON_ASCII_OR_CONTROL = /[^\t\n -~]/;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-// Joiners (U+200C, U+200D) are kept between letters, where Persian and Indic names need them.
-const STRAY_JOINER = /(?<![\p{L}\p{M}])[\u200c\u200d]|[\u200c\u200d](?!\p{L})/gu;
+// Joiners (U+200C, U+200D) are kept inside Persian and Indic words and inside emoji, which need them.
+const STRAY_JOINER =
+  /(?<![\p{L}\p{M}\p{So}\p{Sk}])[\u200c\u200d]|[\u200c\u200d](?![\p{L}\p{So}])|[\u200c\u200d](?=[A-Za-z])/gu;
 const INVISIBLE_CHARACTER = /(?![\t\n\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]|[\ufe00-\ufe0f]|\ufffc/gu;
 const FULLWIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const FULLWIDTH_OFFSET = 0xfee0;

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getGuests } from '@/store/guests';
+
+import { seedEvent, signInToFakeApi } from './fakeApi';
+import { advanceTime, renderApp } from './renderApp';
+
+type GuestsScreenOptions = Parameters<typeof seedEvent>[1] & { isUnlocked?: boolean };
+
+/** Long enough for a debounced upload or a screen transition. */
+const SETTLE_DURATION_MS = 1000;
+
+/** Signs in and opens the Guests screen of a new event. */
+export async function renderGuestsScreen({ isUnlocked = false, ...seed }: GuestsScreenOptions = {}) {
+  const { account } = await signInToFakeApi({ isUnlocked });
+  const event = seedEvent(account, seed);
+  await renderApp(`/event/${event.id}/guests`);
+  await advanceTime(SETTLE_DURATION_MS);
+  return { event, getGuestNames: () => getGuests(event.id).map(({ name }) => name) };
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function fillFields(valuesByLabel: Record<string, string>) {
+  for (const [label, value] of Object.entries(valuesByLabel)) fireEvent.changeText(screen.getByLabelText(label), value);
+}
