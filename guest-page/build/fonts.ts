@@ -37,14 +37,15 @@ async function buildFontFace({ packageName, family, weight, style }: FontFace): 
     subsetFont(source, characters, { targetFormat: 'woff2' }),
   );
   const css = `@font-face {
-    font-family: '${family}'; font-weight: ${weight}; font-style: ${style}; font-display: swap;
+    font-family: '${family}'; font-weight: ${weight}; font-style: ${style}; font-display: block;
     src: url(${url}) format('woff2'); unicode-range: ${UNICODE_RANGE.join(',')};
   }`;
   return { url, css };
 }
 
 /**
- * Builds a small English subset of each face, which the page preloads. The rules come after Fontsource's and so take
+ * Builds a small English subset of each face, which the page preloads and waits for, so that no text moves.
+ * The rules come after Fontsource's and so take
  * precedence; a browser fetches Fontsource's larger files only for a page that has accented letters.
  */
 export async function buildFonts(): Promise<BuiltFonts> {

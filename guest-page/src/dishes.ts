@@ -6,7 +6,8 @@ interface DishRow {
   element: HTMLElement;
   name: string;
   checkbox: HTMLInputElement;
-  quantityInput: HTMLInputElement;
+  /** Null for a dish of which at most one is available. */
+  quantityInput: HTMLInputElement | null;
 }
 
 export function getDishRows(form: HTMLFormElement): DishRow[] {
@@ -14,23 +15,29 @@ export function getDishRows(form: HTMLFormElement): DishRow[] {
     element,
     name: getElement('.dish-name', element).textContent,
     checkbox: getElement<HTMLInputElement>('[type=checkbox]', element),
-    quantityInput: getElement<HTMLInputElement>('[type=number]', element),
+    quantityInput: element.querySelector<HTMLInputElement>('[type=number]'),
   }));
+}
+
+function getSelectedQuantity({ checkbox, quantityInput }: DishRow): number {
+  if (!checkbox.checked) return 0;
+  return quantityInput ? getStepperValue(quantityInput) : 1;
 }
 
 export function getSelectedClaims(rows: DishRow[]): Schemas['ClaimsRequest']['claims'] {
   return rows
-    .filter(({ checkbox }) => checkbox.checked)
-    .map(({ checkbox, quantityInput }) => ({ dishId: checkbox.value, quantity: getStepperValue(quantityInput) }));
+    .map((row) => ({ dishId: row.checkbox.value, quantity: getSelectedQuantity(row) }))
+    .filter(({ quantity }) => quantity > 0);
 }
 
 /** Lowers each row to what is still available, and returns a sentence for each selection that this changed. */
 export function applyAvailability(rows: DishRow[], dishes: Schemas['DishAvailability'][]): string[] {
   const sentences: string[] = [];
 
-  for (const { element, name, checkbox, quantityInput } of rows) {
+  for (const row of rows) {
+    const { element, name, checkbox, quantityInput } = row;
     const available = dishes.find(({ id }) => id === checkbox.value)?.availableQuantity;
-    const selected = checkbox.checked ? getStepperValue(quantityInput) : 0;
+    const selected = getSelectedQuantity(row);
 
     if (available === undefined) {
       element.remove();
@@ -42,8 +49,10 @@ export function applyAvailability(rows: DishRow[], dishes: Schemas['DishAvailabi
     }
     checkbox.disabled = available === 0;
     checkbox.checked &&= available > 0;
-    quantityInput.max = String(Math.max(available, 1));
-    setStepperValue(quantityInput, selected);
+    if (quantityInput) {
+      quantityInput.max = String(Math.max(available, 1));
+      setStepperValue(quantityInput, selected);
+    }
     getElement('.dish-needed', element).textContent = `${available} more needed`;
   }
   return sentences;

@@ -96,6 +96,11 @@
   outline-offset: -1px;
 }
 
+/* A second light fill on top of the panel's would take the placeholder's contrast below 4.5:1. */
+.panel .input {
+  background: var(--fill-inset);
+}
+
 .input::placeholder {
   color: var(--text-secondary);
   opacity: 1;

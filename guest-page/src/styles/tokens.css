@@ -3,7 +3,7 @@ html {
   --canvas: #121110;
   --cream: #f7f1e8;
   --text: var(--cream);
-  --text-secondary: rgb(247 241 232 / 82%);
+  --text-secondary: rgb(247 241 232 / 86%);
   --fill: rgb(255 255 255 / 7%);
   --fill-strong: rgb(255 255 255 / 12%);
   --fill-pressed: rgb(255 255 255 / 22%);

@@ -1,9 +1,10 @@
 import pytest
 from sqlalchemy import func, select
 
+from festoon.services.guest_page import queries
 from tests.fixtures.factories import build_dish, build_guest, build_guests, create_instant
 from tests.fixtures.host import read_json
-from tests.guest_page.helpers import open_page, reply_and_claim
+from tests.guest_page.helpers import ParsedPage, open_page, reply_and_claim
 
 MARKUP = """"'></title></textarea><b x=y>{{ 7 * 7 }}&amp;"""
 UNKNOWN_TOKEN = "a" * 22
@@ -183,3 +184,15 @@ def test_page_view_returns_its_connection_with_autocommit_off(client, database, 
             return len({await connection.scalar(select(func.txid_current())) for _ in range(2)})
 
     assert database.call(count_transaction_ids) == 1
+
+
+def test_database_outage_answers_with_a_page(client, monkeypatch):
+    async def refuse_connection(*_arguments):
+        raise ConnectionRefusedError
+
+    monkeypatch.setattr(queries, "load_invitation", refuse_connection)
+
+    response = client.get(f"/g/{UNKNOWN_TOKEN}")
+
+    assert response.status_code == 503
+    assert "Try again" in ParsedPage(response.text).text

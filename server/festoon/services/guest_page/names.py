@@ -1,6 +1,9 @@
 import re
 import unicodedata
+from functools import lru_cache
 
+# Every view of an event lists the same attendees.
+NAME_CACHE_SIZE = 4096
 ANONYMOUS_NAME = "Guest"
 # A host may have typed a phone number or an email address in place of a name, or beside it.
 CONTACT_DETAILS = re.compile(r"\S+@\S+|[+(]*\d(?:[\s().-]*\d){5,}")
@@ -19,6 +22,7 @@ def remove_contact_details(name: str) -> str:
     return name.strip() if remainder == name else " ".join(remainder.split()).strip(" ,;:-()<>")
 
 
+@lru_cache(maxsize=NAME_CACHE_SIZE)
 def get_public_name(name: str) -> str:
     """The name as other guests may see it."""
     return remove_contact_details(name) or ANONYMOUS_NAME
@@ -38,6 +42,7 @@ def get_greeting_name(name: str) -> str:
     return first_word if is_first_name else full_name
 
 
+@lru_cache(maxsize=NAME_CACHE_SIZE)
 def get_initials(name: str) -> str:
     words = unicodedata.normalize("NFC", name).split()
     letters = [letter for word in words if (letter := next(filter(str.isalpha, word), ""))]

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Self
+from typing import Literal, Self
 from uuid import UUID
 
 from festoon.clock import get_current_time
@@ -95,6 +95,13 @@ class GuestView:
     reply: ReplyView | None
     dishes: list[DishView]
     attendance: AttendanceView | None
+
+    @property
+    def opened_report(self) -> Literal["immediate", "delayed"] | None:
+        """When the page reports that it was opened. The delay outlasts a mail scanner."""
+        if self.has_opened or self.event.has_ended:
+            return None
+        return "delayed" if self.may_have_been_emailed else "immediate"
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,4 @@
-{% extends "pages/guest.html" %}
+{% extends "pages/event.html" %}
 {% from "pages/parts/attendees.html" import render_attendance %}
 {% from "pages/parts/event.html" import render_details, render_message, render_note, render_own_link %}
 

@@ -19,7 +19,7 @@
 <script type="module" src="{{ assets.script_url }}"></script>
 {% endblock %}
 
-{% block body_attributes %} data-token="{{ token }}" data-event-id="{{ event.id }}"{% block report_opened %}{% endblock %}{% endblock %}
+{% block body_attributes %} data-token="{{ token }}" data-event-id="{{ event.id }}"{% if opened_report %} data-report-opened="{{ opened_report }}"{% endif %}{% endblock %}
 
 {% block body %}
 <main class="layout {% block layout_class %}{% endblock %}">

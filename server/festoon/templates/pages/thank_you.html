@@ -19,7 +19,7 @@
 {% if photo_count > start %}
 <ul class="prints">
   {% for photo_id in thank_you.photo_ids[start:stop] %}
-  <li><a class="print" href="/g/{{ token }}/photos/{{ photo_id }}"><img src="/g/{{ token }}/photos/{{ photo_id }}" alt="Photo {{ start + loop.index }} of {{ photo_count }}" fetchpriority="low" decoding="async"></a></li>
+  <li><a class="print" href="/g/{{ token }}/photos/{{ photo_id }}"><img src="/g/{{ token }}/photos/{{ photo_id }}" alt="Photo {{ start + loop.index }} of {{ photo_count }}" loading="lazy"></a></li>
   {% endfor %}
 </ul>
 {% endif %}

@@ -13,9 +13,10 @@
 {% endmacro %}
 
 {% macro render_dish(dish) %}
+{% set available_quantity = dish.available_quantity %}
 <li class="dish">
   <label class="dish-label">
-    <span class="checkbox"><input type="checkbox" value="{{ dish.id }}"{% if dish.own_quantity %} checked{% elif not dish.available_quantity %} disabled{% endif %}><span class="icon icon-check"></span></span>
+    <span class="checkbox"><input type="checkbox" value="{{ dish.id }}"{% if dish.own_quantity %} checked{% elif not available_quantity %} disabled{% endif %}><span class="icon icon-check"></span></span>
     <span class="detail-text">
       <bdi class="dish-name">{{ dish.name }}</bdi>
       {% if dish.other_claimant_names %}
@@ -23,20 +24,23 @@
       {% endif %}
     </span>
   </label>
-  <span class="caption dish-needed">{{ dish.available_quantity }} more needed</span>
+  <span class="caption dish-needed">{{ available_quantity }} more needed</span>
   <span class="pill dish-covered"><span class="icon icon-check"></span>Already covered</span>
-  {{ render_stepper("quantity of " ~ dish.name, dish.own_quantity or 1, dish.available_quantity or 1) }}
+  {% if available_quantity > 1 %}
+  {{ render_stepper("quantity of " ~ dish.name, dish.own_quantity or 1, available_quantity) }}
+  {% endif %}
 </li>
 {% endmacro %}
 
 {% macro render_reply_form(reply, dishes, host_name) %}
+{% set status = reply.status if reply else none %}
 <form class="stack form" id="reply-form" method="dialog" autocomplete="off" novalidate{% if not reply %} data-unanswered{% endif %}>
   <fieldset>
     <legend><h2 class="heading">Can you make it?</h2></legend>
     <div class="answers">
-      {% for status, label, icon in [("yes", "Yes", "check"), ("maybe", "Maybe", "circle-question-mark"), ("no", "No", "x")] %}
-      <label class="answer status-{{ status }}"><input type="radio" name="status" value="{{ status }}"{% if reply and reply.status == status %} checked{% endif %}><span class="icon icon-{{ icon }}"></span>{{ label }}</label>
-      {% endfor %}
+      <label class="answer status-yes"><input type="radio" name="status" value="yes"{% if status == "yes" %} checked{% endif %}><span class="icon icon-check"></span>Yes</label>
+      <label class="answer status-maybe"><input type="radio" name="status" value="maybe"{% if status == "maybe" %} checked{% endif %}><span class="icon icon-circle-question-mark"></span>Maybe</label>
+      <label class="answer status-no"><input type="radio" name="status" value="no"{% if status == "no" %} checked{% endif %}><span class="icon icon-x"></span>No</label>
     </div>
   </fieldset>
 
