@@ -12,6 +12,7 @@ const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
 
 interface ModalProps {
   ref: Ref<unknown>;
+  onChange?: (index: number) => void;
   onDismiss?: () => void;
   containerComponent?: ComponentType<{ children: ReactNode }>;
   backdropComponent?: ComponentType;
@@ -22,6 +23,7 @@ interface ModalProps {
 /** The library's own mock renders no footer or backdrop, and never calls `onDismiss`. */
 function BottomSheetModal({
   ref,
+  onChange,
   onDismiss,
   containerComponent: Container = Fragment,
   backdropComponent: Backdrop,
@@ -32,7 +34,8 @@ function BottomSheetModal({
   useImperativeHandle(ref, () => ({ present: () => setIsDismissed(false), dismiss: () => setIsDismissed(true) }));
   useEffect(() => {
     if (isDismissed) onDismiss?.();
-  }, [isDismissed, onDismiss]);
+    else onChange?.(0);
+  }, [isDismissed, onChange, onDismiss]);
 
   if (isDismissed) return null;
   return (

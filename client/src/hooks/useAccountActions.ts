@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errors';
 import { getDeviceServices } from '@/device/services';
 import { formatCount } from '@/lib/text';
 import { confirm } from '@/store/confirm';
+import { eventStore } from '@/store/events';
 import { thankYouDraftStore } from '@/store/thankYouDrafts';
 import { showToast } from '@/store/toast';
 import { countUnsyncedDocuments } from '@/sync/account';
@@ -31,7 +32,8 @@ export function useAccountAction(action: () => Promise<void>): AccountAction {
 
 export async function confirmAndSignOut(): Promise<void> {
   if (countUnsyncedDocuments() > 0) await refreshAll();
-  const unsyncedCount = countUnsyncedDocuments() + thankYouDraftStore.listRecords().length;
+  const unsavedCardIds = Object.keys(thankYouDraftStore.useRecords.getState()).filter((id) => eventStore.getRecord(id));
+  const unsyncedCount = countUnsyncedDocuments() + unsavedCardIds.length;
   const isConfirmed = await confirm(
     unsyncedCount > 0
       ? {

@@ -40,7 +40,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
   const minArtworkHeight = mode === 'tabletop' ? height / 2 : insets.top + MIN_BRAND_HEIGHT + radii.sheet;
 
   const artwork = (
-    <View style={[styles.artwork, isSideBySide ? styles.half : { minHeight: minArtworkHeight }]}>
+    <View style={[styles.artwork, isSideBySide ? { width: width / 2, flexGrow: 0 } : { minHeight: minArtworkHeight }]}>
       <View aria-hidden style={[styles.scene, { width: sceneWidth, height: sceneHeight }]}>
         <CardArtwork designId="barbecue-dusk" isPlaying={false} replayCount={0} />
       </View>
@@ -57,7 +57,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         bounces={false}
-        style={styles.half}
+        style={styles.fill}
         contentContainerStyle={styles.scrollContent}
       >
         {!isSideBySide && artwork}
@@ -93,7 +93,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
+  fill: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   artwork: { flexGrow: 1, alignItems: 'center', overflow: 'hidden' },
   scene: { position: 'absolute', top: 0 },

@@ -51,6 +51,8 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
   const occasion = getOccasion(event.occasionId);
   const layout = getEditorLayout(windowLayout);
   const isPhone = layout.previewPosition === 'sheet';
+  const collageWidth = Math.min(windowLayout.width - 2 * spacing.screen, sizes.panelMaxWidth);
+  const collage = <ThankYouCollage event={event} photos={photos} width={collageWidth} />;
   const preview = <ThankYouPreview event={event} message={message} photos={photos} guestName={recipients[0]?.name} />;
 
   function renderPrimaryButton(): ReactElement {
@@ -89,19 +91,13 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
       }
       footer={renderPrimaryButton()}
     >
-      {isPhone && (
-        <ThankYouCollage
-          event={event}
-          photos={photos}
-          width={Math.min(windowLayout.width - 2 * spacing.screen, sizes.panelMaxWidth)}
-        />
-      )}
+      {isPhone && collage}
       <TextField
         label="Message"
         variant="card"
         multiline
         maxLength={limits.messageLength}
-        placeholder="Thank you for coming. You made the day."
+        placeholder="What made the day special?"
         value={message}
         error={composer.messageError}
         onChangeText={composer.setMessage}
@@ -140,11 +136,11 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
         form={form}
         preview={
           <Screen
-            maxWidth={sizes.panelMaxWidth}
+            maxWidth={sizes.formMaxWidth}
             background={<OccasionWash occasion={occasion} />}
             contentStyle={styles.previewPane}
           >
-            {preview}
+            {layout.previewPosition === 'top' ? collage : preview}
           </Screen>
         }
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { CardPhoto } from '@/hooks/useThankYouPhotos';
 import type { EventListing } from '@/lib/events/eventListing';
@@ -57,7 +57,7 @@ export function ThankYouPreview({ event, message, photos, guestName }: ThankYouP
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', gap: spacing.xl },
+  preview: { alignSelf: 'center', alignItems: 'center', width: '100%', maxWidth: sizes.panelMaxWidth, gap: spacing.xl },
   letter: { maxWidth: '100%', gap: spacing.sm },
   prints: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignSelf: 'stretch', gap: spacing.xs },
 });

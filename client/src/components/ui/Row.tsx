@@ -25,6 +25,7 @@ export interface RowProps extends Pick<
   /** Must not be pressable when the row is: a screen reader cannot reach a nested control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isOnWash?: boolean;
   numberOfLines?: number;
   onPress?: () => void;
   /** Defaults to the title, subtitle and value. */
@@ -42,12 +43,14 @@ export function Row({
   leading,
   trailing,
   isDestructive = false,
+  isOnWash = false,
   numberOfLines = 2,
   onPress,
   accessibilityLabel,
   style,
   ...pressableProps
 }: RowProps): ReactElement {
+  const secondaryColor = isOnWash ? 'textOnWash' : 'textSecondary';
   const rowStyle = [styles.row, !!subtitle && styles.twoLines, style];
   const content = (
     <>
@@ -59,13 +62,13 @@ export function Row({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textSecondary" numberOfLines={numberOfLines}>
+          <Text variant="small" color={secondaryColor} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       {value ? (
-        <Text color="textSecondary" align="right" numberOfLines={numberOfLines} style={styles.value}>
+        <Text color={secondaryColor} align="right" numberOfLines={numberOfLines} style={styles.value}>
           {value}
         </Text>
       ) : null}

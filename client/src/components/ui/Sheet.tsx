@@ -71,6 +71,7 @@ function MountedSheet({
   children,
 }: SheetProps & { onUnmount: () => void }): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
+  const hasStartedOpening = useRef(false);
   const titleId = useId();
   const foldInset = useFoldInset();
   const sideMargin = Math.max(0, (useWindowDimensions().width - foldInset - sizes.formMaxWidth) / 2);
@@ -88,8 +89,18 @@ function MountedSheet({
   useLayoutEffect(() => {
     Keyboard.dismiss();
     if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    else if (hasStartedOpening.current) modalRef.current?.dismiss();
   }, [isOpen]);
+
+  // A modal that is dismissed before it starts to open never opens again, so such a dismissal waits until here.
+  const handleChange = useCallback((index: number): void => {
+    hasStartedOpening.current = true;
+    if (index >= 0 && !latest.current.isOpen) modalRef.current?.dismiss();
+  }, []);
+
+  const handleAnimate = useCallback((): void => {
+    hasStartedOpening.current = true;
+  }, []);
 
   const handleDismiss = useCallback((): void => {
     if (latest.current.isOpen) latest.current.onClose();
@@ -173,6 +184,8 @@ function MountedSheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      onAnimate={handleAnimate}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       containerComponent={Container}
       backdropComponent={Backdrop}

@@ -16,7 +16,7 @@ import { useLayoutMode } from '@/hooks/useLayoutMode';
 import { useBottomMargin } from '@/hooks/useTabBarInset';
 import { getOccasion } from '@/lib/catalog';
 
-const MIN_FAN_HEIGHT = 160;
+const MIN_FAN_HEIGHT = 120;
 
 async function signInAndOpenEvents(): Promise<void> {
   if (await requestSignIn()) router.replace('/events');
