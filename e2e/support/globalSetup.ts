@@ -19,8 +19,8 @@ type Teardown = () => Promise<void>;
 /** Exports the dev entry for the web and serves it as a single-page app. */
 async function serveAppExport(runDirectory: string, teardowns: Teardown[]): Promise<string> {
   const exportDirectory = path.join(runDirectory, 'app');
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', exportDirectory], {
-    cwd: path.join(REPOSITORY_DIRECTORY, 'client'),
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', exportDirectory], {
+    cwd: path.join(REPOSITORY_DIRECTORY, 'client/dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   const server = createServer(sirv(exportDirectory, { single: true })).listen(0, '127.0.0.1');
