@@ -10,6 +10,8 @@ interface LiveHandlers {
   /** Called on every connection: notices sent while disconnected are lost. */
   onReady(): void;
   onChange(notice: ChangeNotice): void;
+  /** Called when a working connection ends, and not for the failed attempts that follow. */
+  onDisconnect(): void;
 }
 
 interface LiveConnection {
@@ -35,13 +37,19 @@ export function connectLiveUpdates(token: string, handlers: LiveHandlers): LiveC
     if (message.type === 'changed') handlers.onChange(message);
   }
 
+  function handleClose(): void {
+    failureCount += 1;
+    reconnectAfter(getRetryDelayMs(failureCount));
+    if (failureCount === 1) handlers.onDisconnect();
+  }
+
   function reconnect(): void {
     close();
     const { network } = getDeviceServices();
     const newSocket = network.createWebSocket(`${network.apiUrl.replace(/^http/, 'ws')}/live`);
     newSocket.onopen = () => newSocket.send(token);
     newSocket.onmessage = handleMessage;
-    newSocket.onclose = () => reconnectAfter(getRetryDelayMs(++failureCount));
+    newSocket.onclose = handleClose;
     socket = newSocket;
     reconnectAfter(IDLE_TIMEOUT_MS);
   }

@@ -43,7 +43,12 @@ export function scheduleUpload(): void {
 /** Syncs after an edit, on foreground, on reconnect and on a live notice, until the returned function is called. */
 export function startSyncLoop(token: string): () => void {
   isRunning = true;
-  const liveUpdates = connectLiveUpdates(token, { onReady: () => void refreshAll(), onChange: handleChangeNotice });
+  const liveUpdates = connectLiveUpdates(token, {
+    onReady: () => void refreshAll(),
+    // The outcome of the requests tells a lost network from a revoked session or a restarted worker.
+    onDisconnect: () => void refreshAll(),
+    onChange: handleChangeNotice,
+  });
   const resume = (): void => {
     liveUpdates.reconnect();
     void refreshAll();

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GuestUpdateNotice } from '@/components/editor/GuestUpdateNotice';
 import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
+import { ButtonPair } from '@/components/guests/ButtonPair';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -76,7 +77,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
               variant="wash"
               size="small"
               onPress={() => openEventScreen(eventId, 'edit')}
-              style={styles.action}
+              style={styles.shortcut}
             />
             <Button
               label="Guests"
@@ -84,7 +85,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
               variant="wash"
               size="small"
               onPress={() => openEventScreen(eventId, 'guests')}
-              style={styles.action}
+              style={styles.shortcut}
             />
             <Button
               label="Send"
@@ -92,7 +93,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
               variant="wash"
               size="small"
               onPress={() => openEventScreen(eventId, 'send')}
-              style={styles.action}
+              style={styles.shortcut}
             />
           </View>
           <EventProgress event={event} />
@@ -111,38 +112,22 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
 
 function NextStepButton({ event }: { event: EventListing }): ReactElement {
   const unsentCount = event.guestCount - event.sentCount;
-  const repliesProps = { icon: MailOpen, onPress: () => openReplies(event.id) };
-  if (unsentCount <= 0) return <Button label="See replies" {...repliesProps} />;
-  return (
-    <View style={styles.footerRow}>
-      <Button label="Replies" variant="outline" {...repliesProps} />
-      <Button
-        label={`Send to ${formatCount(unsentCount, 'guest')}`}
-        onPress={() => openEventScreen(event.id, 'send')}
-        style={styles.action}
-      />
-    </View>
-  );
+  const replies = { icon: MailOpen, onPress: () => openReplies(event.id) };
+  if (unsentCount <= 0) return <Button label="See replies" {...replies} />;
+  const send = {
+    label: `Send to ${formatCount(unsentCount, 'guest')}`,
+    onPress: () => openEventScreen(event.id, 'send'),
+  };
+  return <ButtonPair secondary={{ label: 'Replies', ...replies }} primary={send} />;
 }
 
 function PastActions({ event, onReuse }: { event: EventListing; onReuse: () => void }): ReactElement {
-  return (
-    <View style={styles.footerRow}>
-      <Button
-        label="Say thanks"
-        icon={Heart}
-        variant="outline"
-        onPress={() => openEventScreen(event.id, 'thank-you')}
-        style={styles.action}
-      />
-      <Button label="Reuse" icon={Repeat} onPress={onReuse} style={styles.action} />
-    </View>
-  );
+  const thank = { label: 'Say thanks', icon: Heart, onPress: () => openEventScreen(event.id, 'thank-you') };
+  return <ButtonPair secondary={thank} primary={{ label: 'Reuse', icon: Repeat, onPress: onReuse }} />;
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
-  footerRow: { flexDirection: 'row', gap: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  shortcut: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   message: { gap: spacing.sm },
 });

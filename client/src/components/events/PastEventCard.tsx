@@ -18,12 +18,15 @@ import { useEventCardLabel, type EventCardProps } from './eventCard';
 
 const ARTWORK_WIDTH_RATIO = 0.25;
 const ARTWORK_ASPECT_RATIO = 0.72;
+/** A narrower card drops the buttons' icons to keep them on one line. */
+const MIN_WIDTH_FOR_ICONS = 345;
 
 export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: EventCardProps): ReactElement {
   const { formatShortDate } = useDateFormat();
   const label = useEventCardLabel(event);
   const title = getEventTitle(event);
   const pressProps = { label, onPress: () => onOpen(event), onLongPress: () => onOpenMenu(event) };
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
   const thanksLabel = event.isThanked ? 'Thanked' : 'Say thanks';
 
   return (
@@ -52,7 +55,7 @@ export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: Eve
           <Button
             label="Reuse"
             accessibilityLabel={`Reuse ${title}`}
-            icon={Repeat}
+            icon={hasIcons ? Repeat : undefined}
             variant="filled"
             size="small"
             onPress={() => onReuse(event)}
@@ -60,7 +63,7 @@ export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: Eve
           <Button
             label={thanksLabel}
             accessibilityLabel={`${thanksLabel} for ${title}`}
-            icon={Heart}
+            icon={hasIcons ? Heart : undefined}
             variant="filled"
             size="small"
             onPress={() => openEventScreen(event.id, 'thank-you')}

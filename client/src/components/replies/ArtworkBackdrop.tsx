@@ -8,8 +8,8 @@ import { applyOpacity, colors } from '@/constants/colors';
 import { getDesign, getOccasion } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 
-/** The share of the artwork's height that lies above the backdrop: its border and most of the empty title zone. */
-const TOP_CROP_RATIO = 0.18;
+/** The band is centred on this share of the artwork's height, just below the empty title zone. */
+const BAND_CENTER_RATIO = 0.41;
 const SCRIM_LOCATIONS = [0, 0.4, 0.75, 1] as const;
 
 /** A band of the event's artwork across the window, tinted and faded so that text on it stays readable. */
@@ -24,7 +24,7 @@ export function ArtworkBackdrop({ event, height }: { event: EventListing; height
   ] as const;
   return (
     <View aria-hidden style={[styles.backdrop, { height }]}>
-      <View style={{ height: artworkHeight, marginTop: -artworkHeight * TOP_CROP_RATIO }}>
+      <View style={{ height: artworkHeight, marginTop: Math.min(0, height / 2 - artworkHeight * BAND_CENTER_RATIO) }}>
         <CardArtwork designId={getDesign(event.designId, event.occasionId).id} isPlaying={false} replayCount={0} />
       </View>
       <LinearGradient colors={scrimColors} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />

@@ -3,6 +3,7 @@ import { seedEvent, signInToFakeApi } from '@test/fakeApi';
 import { pressControl } from '@test/guests';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 const SALAD = { id: 'salad', name: 'Potato salad', quantityNeeded: 2 };
 const GUESTS = [
@@ -15,6 +16,8 @@ const GUESTS = [
   { id: 'cy', name: 'Cy Park', reply: { status: 'waiting' } },
   { id: 'dee', name: 'Dee Shah' },
 ];
+
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 async function renderReplies(seed = {}) {
   const { api, account } = await signInToFakeApi({ isUnlocked: true });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AvatarStack } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
@@ -19,8 +19,11 @@ interface AudienceOptionsProps {
   onChoose: () => void;
 }
 
+const MIN_WIDTH_FOR_AVATARS = 360;
+
 export function AudienceOptions({ reuse, isPast, onChoose }: AudienceOptionsProps): ReactElement | null {
   const { guests, guestLoadState, guestsByAudience, audience, selectAudience } = reuse;
+  const hasRoomForAvatars = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATARS;
   if (guestLoadState === 'loading') return <SkeletonRows label="Loading guests" count={3} />;
   if (guests.length === 0) return null;
 
@@ -38,7 +41,7 @@ export function AudienceOptions({ reuse, isPast, onChoose }: AudienceOptionsProp
         title={title}
         subtitle={subtitle}
         leading={<SelectionMark isSelected={isSelected} />}
-        trailing={<AvatarStack names={names} ringColor={colors.field} />}
+        trailing={hasRoomForAvatars && <AvatarStack names={names} ringColor={colors.field} />}
         hasChevron={option === 'chosen'}
         onPress={onPress}
         style={[styles.option, isSelected && styles.selectedOption]}
@@ -71,7 +74,7 @@ export function AudienceOptions({ reuse, isPast, onChoose }: AudienceOptionsProp
       )}
       {noteCount > 0 && (
         <Text variant="small" color="textSecondary">
-          {formatCount(noteCount, 'personal note carries', 'personal notes carry')} over, to review before you send.
+          {formatCount(noteCount, 'personal note carries', 'personal notes carry')} over for you to review.
         </Text>
       )}
     </View>

@@ -40,7 +40,7 @@ export function ReuseSheet({ event, isOpen, onClose }: ReuseSheetProps): ReactEl
   return (
     <>
       <Sheet
-        isOpen={isOpen}
+        isOpen={isOpen && !isChoosing}
         onClose={onClose}
         onClosed={() => reuse.createdDraftId !== null && openEventScreen(reuse.createdDraftId, 'edit')}
         title={`${isPast ? 'Reuse' : 'Duplicate'} ${getEventTitle(event)}`}
