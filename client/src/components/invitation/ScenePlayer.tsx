@@ -1,5 +1,5 @@
 import { designAssets } from '@festoon/scenes/assets';
-import { MARKERS } from '@festoon/scenes/catalog';
+import { FRAME_RATE, INTRO_FRAME_COUNT, MARKERS } from '@festoon/scenes/catalog';
 import LottieView, { type LottieViewProps } from 'lottie-react-native';
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,21 +7,23 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { motion } from '@/constants/motion';
 
+const INTRO_DURATION_MS = (INTRO_FRAME_COUNT / FRAME_RATE) * 1000;
+
 /** Plays a design's intro once and then repeats its loop. It is transparent until the scene has loaded. */
 export const ScenePlayer = memo(function ScenePlayer({ designId }: { designId: string }): ReactElement {
   const lottieRef = useRef<LottieView>(null);
   const [phase, setPhase] = useState<'loading' | 'intro' | 'loop'>('loading');
 
   const handleLoaded = useCallback(() => setPhase('intro'), []);
-  const handleFinish = useCallback((isCancelled: boolean) => {
-    if (!isCancelled) setPhase('loop');
-  }, []);
 
-  // iOS reads the `loop` prop when `play` is called, so the call must follow the render that sets it.
+  // The player has no frame event, and waiting for its finish event would stall the scene for a round trip.
   useEffect(() => {
-    if (phase !== 'loop') return;
-    lottieRef.current?.resume();
-    lottieRef.current?.play(MARKERS.loop.startFrame, MARKERS.loop.endFrame);
+    if (phase !== 'intro') return undefined;
+    const timer = setTimeout(() => {
+      lottieRef.current?.play(MARKERS.loop.startFrame, MARKERS.loop.endFrame);
+      setPhase('loop');
+    }, INTRO_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [phase]);
 
   const fadeStyle = useAnimatedStyle(() => ({
@@ -35,9 +37,8 @@ export const ScenePlayer = memo(function ScenePlayer({ designId }: { designId: s
         // LottieView resolves a Metro asset ID, but its types omit that form.
         source={designAssets[designId]?.animation as unknown as LottieViewProps['source']}
         autoPlay
-        loop={phase === 'loop'}
+        loop
         onAnimationLoaded={handleLoaded}
-        onAnimationFinish={handleFinish}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>
