@@ -28,7 +28,7 @@ export function EditorFooter({ eventId, onPreview }: EditorFooterProps): ReactEl
       {actions.hasHeldEdits && (
         <View style={[styles.row, styles.heldEdits]}>
           <Text variant="small" color="textSecondary" style={styles.fill}>
-            Guests don’t see these changes yet
+            Guests don’t see this yet
           </Text>
           <TextLink label="Discard" onPress={actions.discardChanges} />
         </View>

@@ -41,14 +41,14 @@ export function EditorForm({
       <PlanHint eventId={eventId} />
       <View style={groupStyle}>
         <View style={columnStyle}>
-          <ScheduleCard eventId={eventId} />
           <EditorSyncNotice eventId={eventId} section="startAt" />
+          <ScheduleCard eventId={eventId} />
         </View>
         <View style={columnStyle}>
-          <PlaceField eventId={eventId} />
           <EditorSyncNotice eventId={eventId} section="place" />
-          <MessageField eventId={eventId} suggestedMessages={occasion.suggestedMessages} />
+          <PlaceField eventId={eventId} />
           <EditorSyncNotice eventId={eventId} section="message" />
+          <MessageField eventId={eventId} suggestedMessages={occasion.suggestedMessages} />
         </View>
       </View>
       <View style={groupStyle}>

@@ -41,6 +41,12 @@ describe('autosave', () => {
 });
 
 describe('text limits', () => {
+  it('turns line breaks in a pasted title into spaces', async () => {
+    const { getLocalFields } = await renderEditor();
+    typeText('Title', 'Clara\r\nturns thirty');
+    expect(getLocalFields()?.title).toBe('Clara turns thirty');
+  });
+
   it('counts an emoji as one character', async () => {
     await renderEditor();
     typeText('Message', '🎉'.repeat(1000));

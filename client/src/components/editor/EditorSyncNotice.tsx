@@ -16,7 +16,7 @@ function getNoticeSection(document: EventDocument | undefined): Section | null {
   return document?.refusal && !getDraftError(getSavedContent(document)) ? 'top' : null;
 }
 
-/** Shows the event's sync problem when it belongs in `section`: the other device's value goes below the host's own. */
+/** Shows the event's sync problem when it belongs in `section`: the other device's value goes next to the host's own. */
 export function EditorSyncNotice({ eventId, section }: { eventId: string; section: Section }): ReactElement | null {
   const isVisible = eventStore.useRecords((records) => getNoticeSection(records[eventId]) === section);
   return isVisible ? <SyncProblemNotice store={eventStore} id={eventId} /> : null;

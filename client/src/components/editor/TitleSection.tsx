@@ -24,6 +24,11 @@ interface TitleSectionProps {
 /** As tall as the two fields beside it. */
 const CARD_WIDTH = 106;
 
+/** The title field wraps so that a long title stays readable, but a title is one line of text. */
+function replaceLineBreaks(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 export function TitleSection({ eventId, occasion, layout, isCardPlaying }: TitleSectionProps): ReactElement {
   const hostNameRef = useRef<TextInput>(null);
   const hasSuggestedTitle = useEventSelector(eventId, ({ title }) => occasion.suggestedTitles.includes(title));
@@ -47,6 +52,10 @@ export function TitleSection({ eventId, occasion, layout, isCardPlaying }: Title
         <EventTextField
           {...fieldProps}
           name="title"
+          multiline
+          scrollEnabled={false}
+          formatText={replaceLineBreaks}
+          inputStyle={styles.titleInput}
           textVariant="invitationTitle"
           placeholder="Name your event"
           selectTextOnFocus={hasSuggestedTitle}
@@ -73,6 +82,7 @@ const styles = StyleSheet.create({
   fields: { flex: 1, gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
+  titleInput: { minHeight: sizes.field - 2 * sizes.border },
   badge: {
     position: 'absolute',
     right: spacing.xs,

@@ -22,6 +22,7 @@ import { getGridLayout } from '@/lib/layout';
 import { OccasionTile } from './OccasionTile';
 import { UpcomingOccasions } from './UpcomingOccasions';
 
+const FULL_TITLE_MIN_WIDTH = 360;
 const MIN_TILE_WIDTH = 100;
 const PHONE_TILE_GAP = 10;
 const PHONE_UPCOMING_TILE_WIDTH = 156;
@@ -47,7 +48,11 @@ export function OccasionPickerScreen({ eventId }: { eventId?: string }): ReactEl
 
   const header = (
     <>
-      <Header title="What’s the occasion?" titleVariant="inline" leading={eventId ? 'back' : 'close'} />
+      <Header
+        title={width < FULL_TITLE_MIN_WIDTH ? 'Pick an occasion' : 'What’s the occasion?'}
+        titleVariant="inline"
+        leading={eventId ? 'back' : 'close'}
+      />
       <SearchField
         label="Search occasions"
         placeholder={`Search ${occasions.length} occasions`}

@@ -5,7 +5,7 @@ import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { sizes } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useEventOccasion } from '@/hooks/useEventOccasion';
 import { useLayoutMode } from '@/hooks/useLayoutMode';
 
@@ -19,7 +19,8 @@ export function FullScreenPreview({ eventId }: { eventId: string }): ReactElemen
   const [replayCount, setReplayCount] = useState(0);
   if (!occasion) return <MissingEventScreen />;
 
-  const uprightHalfStyle = mode === 'tabletop' && fold && { maxHeight: fold.bounds.y - topInset - sizes.header };
+  const distanceFromTop = (fold?.bounds.y ?? 0) - topInset - sizes.header - spacing.sm;
+  const previewFold = fold && mode !== 'phone' ? { orientation: fold.orientation, distanceFromTop } : undefined;
   const replayButton = <PreviewButtons onReplay={() => setReplayCount(replayCount + 1)} />;
   return (
     <Screen
@@ -35,14 +36,8 @@ export function FullScreenPreview({ eventId }: { eventId: string }): ReactElemen
           trailing={replayButton}
         />
       }
-      contentStyle={uprightHalfStyle}
     >
-      <ScrollingPreview
-        eventId={eventId}
-        occasion={occasion}
-        replayCount={replayCount}
-        isSplitAtCenter={mode === 'book'}
-      />
+      <ScrollingPreview eventId={eventId} occasion={occasion} replayCount={replayCount} fold={previewFold} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { getPreviewLayout } from '@/lib/editor/previewLayout';
+import { getPreviewLayout, type PreviewFold } from '@/lib/editor/previewLayout';
 
 import { InvitationPreview } from './InvitationPreview';
 
@@ -13,19 +13,26 @@ interface ScrollingPreviewProps {
   eventId: string;
   occasion: Occasion;
   replayCount: number;
-  isSplitAtCenter?: boolean;
+  fold?: PreviewFold;
 }
 
 /** Fills its parent with the preview, which scrolls when the details are long. */
-export function ScrollingPreview({ isSplitAtCenter, ...previewProps }: ScrollingPreviewProps): ReactElement {
+export function ScrollingPreview({ fold, ...previewProps }: ScrollingPreviewProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.screen);
   const bounds = { width: size.width - 2 * spacing.screen, height: size.height - spacing.sm - paddingBottom };
 
   return (
     <View testID="preview-viewport" onLayout={handleLayout} style={styles.fill}>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
-        {bounds.width > 0 && <InvitationPreview layout={getPreviewLayout(bounds, isSplitAtCenter)} {...previewProps} />}
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[
+          styles.content,
+          fold?.orientation !== 'horizontal' && styles.centered,
+          { paddingBottom },
+        ]}
+      >
+        {bounds.width > 0 && <InvitationPreview layout={getPreviewLayout(bounds, fold)} {...previewProps} />}
       </ScrollView>
     </View>
   );
@@ -33,5 +40,6 @@ export function ScrollingPreview({ isSplitAtCenter, ...previewProps }: Scrolling
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
+  centered: { justifyContent: 'center' },
 });

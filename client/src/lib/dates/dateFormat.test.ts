@@ -30,6 +30,10 @@ describe('createDateFormat', () => {
     expect(american.formatShortDate('2028-07-17T22:00:00Z', ZONE)).toBe('Mon, Jul 17, 2028');
   });
 
+  it('omits the year from a month and day', () => {
+    expect(american.formatMonthDay('2028-07-17T22:00:00Z', ZONE)).toBe('Jul 17');
+  });
+
   it('names the day of an end after midnight', () => {
     expect(american.formatTimeRange(START, '2027-07-18T05:00:00Z', ZONE)).toBe('6 PM – Sun, Jul 18 at 1 AM');
   });

@@ -9,8 +9,16 @@ describe('getPreviewLayout', () => {
     expect(getPreviewLayout({ width: 660, height: 390 })).toMatchObject({ isSideBySide: true, cardWidth: 260 });
   });
 
-  it('makes equal columns around a fold', () => {
-    const { cardColumnWidth, detailsWidth } = getPreviewLayout({ width: 800, height: 400 }, true);
+  it('ends the card above a horizontal fold', () => {
+    const fold = { orientation: 'horizontal', distanceFromTop: 312 } as const;
+    expect(getPreviewLayout({ width: 660, height: 700 }, fold).cardWidth).toBe(200);
+  });
+
+  it('makes equal columns around a vertical fold', () => {
+    const { cardColumnWidth, detailsWidth } = getPreviewLayout(
+      { width: 800, height: 400 },
+      { orientation: 'vertical' },
+    );
     expect(cardColumnWidth).toBe(detailsWidth);
   });
 });

@@ -15,21 +15,26 @@ const MIN_DETAILS_WIDTH = 340;
 const DETAILS_HEIGHT = 220;
 const MIN_CARD_HEIGHT_RATIO = 0.6;
 
-/**
- * Arranges the card and the details in `bounds`: side by side when `bounds` is wider than tall. With `isSplitAtCenter`
- * they are side by side in equal columns, so that a vertical fold lies between them.
- */
-export function getPreviewLayout(bounds: Size, isSplitAtCenter = false): PreviewLayout {
-  if (!isSplitAtCenter && bounds.width <= bounds.height) {
-    const cardHeight = Math.max(bounds.height - DETAILS_HEIGHT, bounds.height * MIN_CARD_HEIGHT_RATIO);
-    const cardWidth = getFittingWidth({ ...bounds, height: cardHeight }, CARD_ASPECT_RATIO);
-    const detailsWidth = Math.min(bounds.width, Math.max(cardWidth, MIN_DETAILS_WIDTH));
-    return { isSideBySide: false, cardWidth, cardColumnWidth: cardWidth, detailsWidth };
+/** A fold that must lie between the card and the details. `distanceFromTop` is measured from the top of the bounds. */
+export type PreviewFold = { orientation: 'vertical' } | { orientation: 'horizontal'; distanceFromTop: number };
+
+function getStackedLayout(width: number, cardHeight: number): PreviewLayout {
+  const cardWidth = getFittingWidth({ width, height: cardHeight }, CARD_ASPECT_RATIO);
+  const detailsWidth = Math.min(width, Math.max(cardWidth, MIN_DETAILS_WIDTH));
+  return { isSideBySide: false, cardWidth, cardColumnWidth: cardWidth, detailsWidth };
+}
+
+/** Arranges the card and the details in `bounds`: on either side of `fold`, or side by side when `bounds` is wide. */
+export function getPreviewLayout(bounds: Size, fold?: PreviewFold): PreviewLayout {
+  const { width, height } = bounds;
+  if (fold?.orientation === 'horizontal') return getStackedLayout(width, fold.distanceFromTop - spacing.md);
+  if (!fold && width <= height) {
+    return getStackedLayout(width, Math.max(height - DETAILS_HEIGHT, height * MIN_CARD_HEIGHT_RATIO));
   }
 
-  const contentWidth = bounds.width - spacing.xxxl;
-  const cardWidth = getFittingWidth({ ...bounds, width: contentWidth / 2 }, CARD_ASPECT_RATIO);
-  const cardColumnWidth = isSplitAtCenter ? contentWidth / 2 : cardWidth;
-  const detailsWidth = isSplitAtCenter ? contentWidth / 2 : Math.min(MAX_DETAILS_WIDTH, contentWidth - cardWidth);
-  return { isSideBySide: true, cardWidth, cardColumnWidth, detailsWidth };
+  const columnWidth = (width - spacing.xxxl) / 2;
+  const cardWidth = getFittingWidth({ width: columnWidth, height }, CARD_ASPECT_RATIO);
+  if (fold) return { isSideBySide: true, cardWidth, cardColumnWidth: columnWidth, detailsWidth: columnWidth };
+  const detailsWidth = Math.min(MAX_DETAILS_WIDTH, 2 * columnWidth - cardWidth);
+  return { isSideBySide: true, cardWidth, cardColumnWidth: cardWidth, detailsWidth };
 }
