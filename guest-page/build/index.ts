@@ -4,6 +4,7 @@ import path from 'node:path';
 import { buildScript, buildStylesheet } from './bundle';
 import { buildDesigns, SCENE_DIRECTORY } from './designs';
 import { buildFonts } from './fonts';
+import { buildIconSymbols } from './icons';
 import {
   ASSET_DIRECTORY,
   computeHash,
@@ -53,6 +54,7 @@ async function buildGuestPage(): Promise<void> {
     scriptUrl: await buildScript(),
     stylesheetUrl: await buildStylesheet(fonts.css + designs.css),
     faviconUrl: await buildFavicon(),
+    iconSymbols: await buildIconSymbols(),
     fontUrls: fonts.urls,
     designs: designs.assets,
   };

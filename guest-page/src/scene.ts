@@ -13,8 +13,8 @@ async function fetchScene(url: string): Promise<SceneData> {
 
 /** Plays the intro once and then repeats the `loop` marker. */
 async function loadAnimation(card: HTMLElement): Promise<AnimationItem> {
-  const [{ default: lottie }, animationData] = await Promise.all([
-    import('lottie-web/build/player/lottie_light'),
+  const [{ lottie }, animationData] = await Promise.all([
+    import('./player'),
     fetchScene(getDataAttribute(card, 'sceneUrl')),
   ]);
   const loop = animationData.markers.find(({ cm }) => cm === 'loop');
@@ -62,6 +62,8 @@ function showPoster(card: HTMLElement): void {
 /** Under reduced motion the markup already shows the poster, and neither the player nor the scene is downloaded. */
 export async function playScene(card: HTMLElement): Promise<void> {
   if (prefersReducedMotion()) return;
+  // On a slow connection the text must not share its bandwidth with the scene.
+  await document.fonts.ready;
   try {
     controlPlayback(card, await loadAnimation(card));
   } catch (error) {

@@ -1,11 +1,12 @@
 .icon {
-  display: inline-block;
   flex: none;
   width: var(--icon-size, 20px);
   height: var(--icon-size, 20px);
-  background: currentColor;
-  mask: var(--icon) center / contain no-repeat;
-  forced-color-adjust: preserve-parent-color;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 1.75;
 }
 
 .icon-tile {
@@ -20,58 +21,6 @@
   color: var(--accent);
 }
 
-.icon-arrow-down {
-  --icon: url('lucide-static/icons/arrow-down.svg');
-}
-
-.icon-calendar {
-  --icon: url('lucide-static/icons/calendar.svg');
-}
-
-.icon-calendar-plus {
-  --icon: url('lucide-static/icons/calendar-plus.svg');
-}
-
-.icon-check {
-  --icon: url('lucide-static/icons/check.svg');
-}
-
-.icon-chevron-left {
-  --icon: url('lucide-static/icons/chevron-left.svg');
-}
-
-.icon-chevron-right {
-  --icon: url('lucide-static/icons/chevron-right.svg');
-}
-
-.icon-circle-alert {
-  --icon: url('lucide-static/icons/circle-alert.svg');
-}
-
-.icon-circle-question-mark {
-  --icon: url('lucide-static/icons/circle-question-mark.svg');
-}
-
-.icon-link {
-  --icon: url('lucide-static/icons/link.svg');
-}
-
-.icon-map-pin {
-  --icon: url('lucide-static/icons/map-pin.svg');
-}
-
-.icon-minus {
-  --icon: url('lucide-static/icons/minus.svg');
-}
-
-.icon-pen-line {
-  --icon: url('lucide-static/icons/pen-line.svg');
-}
-
-.icon-plus {
-  --icon: url('lucide-static/icons/plus.svg');
-}
-
-.icon-x {
-  --icon: url('lucide-static/icons/x.svg');
+:is(.button, .checkbox, .pill, .status-badge, .stepper, .answer:has(:checked)) .icon {
+  stroke-width: 2.5;
 }

@@ -22,6 +22,7 @@ class Manifest(Schema):
     script_url: str
     stylesheet_url: str
     favicon_url: str
+    icon_symbols: str
     font_urls: list[str]
     designs: list[DesignAssets]
 

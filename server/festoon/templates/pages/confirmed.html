@@ -6,7 +6,7 @@
 
 {% block badge %}
 {% set icons = {"yes": "check", "maybe": "circle-question-mark", "no": "x"} %}
-<span class="status-badge status-{{ view.reply.status }}"><span class="icon icon-{{ icons[view.reply.status] }}"></span></span>
+<span class="status-badge status-{{ view.reply.status }}"><svg class="icon" aria-hidden="true"><use href="#icon-{{ icons[view.reply.status] }}"/></svg></span>
 {% endblock %}
 
 {% block content %}
@@ -52,7 +52,7 @@
       {% if needed_quantity > 0 %}
       <span class="caption dish-needed">{{ needed_quantity }} more needed</span>
       {% else %}
-      <span class="pill"><span class="icon icon-check"></span>Covered</span>
+      <span class="pill"><svg class="icon" aria-hidden="true"><use href="#icon-check"/></svg>Covered</span>
       {% endif %}
     </li>
     {% endfor %}

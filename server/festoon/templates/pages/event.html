@@ -48,4 +48,5 @@
     {% block content %}{% endblock %}
   </div>
 </main>
+<svg hidden>{{ assets.icon_symbols | safe }}</svg>
 {% endblock %}

@@ -39,7 +39,7 @@
 {% if photo_count %}
 <dialog class="lightbox" aria-label="Photos">
   <form class="lightbox-bar" method="dialog">
-    <button class="icon-button" aria-label="Close"><span class="icon icon-x"></span></button>
+    <button class="icon-button" aria-label="Close"><svg class="icon" aria-hidden="true"><use href="#icon-x"/></svg></button>
   </form>
   <div class="lightbox-track" tabindex="0" role="group" aria-label="Photos, full screen">
     {% for photo_id in thank_you.photo_ids %}
@@ -47,9 +47,9 @@
     {% endfor %}
   </div>
   <div class="lightbox-bar">
-    <button class="icon-button" type="button" value="-1" aria-label="Previous photo"><span class="icon icon-chevron-left"></span></button>
+    <button class="icon-button" type="button" value="-1" aria-label="Previous photo"><svg class="icon" aria-hidden="true"><use href="#icon-chevron-left"/></svg></button>
     <output></output>
-    <button class="icon-button" type="button" value="1" aria-label="Next photo"><span class="icon icon-chevron-right"></span></button>
+    <button class="icon-button" type="button" value="1" aria-label="Next photo"><svg class="icon" aria-hidden="true"><use href="#icon-chevron-right"/></svg></button>
   </div>
 </dialog>
 {% endif %}

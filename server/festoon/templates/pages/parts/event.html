@@ -27,7 +27,7 @@
   <p class="subheading multiline" aria-hidden="true"><strong>{{ event.title }}</strong></p>
   {% endif %}
   <div class="detail">
-    <span class="icon-tile"><span class="icon icon-calendar"></span></span>
+    <span class="icon-tile"><svg class="icon" aria-hidden="true"><use href="#icon-calendar"/></svg></span>
     <p class="detail-text">
       <strong>
         {% if schedule %}
@@ -52,7 +52,7 @@
   {% set place = event.place.strip() %}
   {% set first_line, separator, other_lines = place.partition("\n" if "\n" in place else ", ") %}
   <div class="detail">
-    <span class="icon-tile"><span class="icon icon-map-pin"></span></span>
+    <span class="icon-tile"><svg class="icon" aria-hidden="true"><use href="#icon-map-pin"/></svg></span>
     <p class="detail-text">
       <strong dir="auto">{{ first_line }}</strong>
       {% if other_lines %}
@@ -62,7 +62,7 @@
   </div>
   {% endif %}
   {% if schedule and calendar_url %}
-  <a class="button {{ calendar_class }}" href="{{ calendar_url }}"><span class="icon icon-calendar-plus"></span>Add to calendar</a>
+  <a class="button {{ calendar_class }}" href="{{ calendar_url }}"><svg class="icon" aria-hidden="true"><use href="#icon-calendar-plus"/></svg>Add to calendar</a>
   {% endif %}
 </section>
 {% endmacro %}
@@ -75,14 +75,14 @@
     {% endif %}
     <span class="caption" dir="auto">{{ event.place }}</span>
   </p>
-  <a class="button button-primary" href="#reply">Reply<span class="icon icon-arrow-down"></span></a>
+  <a class="button button-primary" href="#reply">Reply<svg class="icon" aria-hidden="true"><use href="#icon-arrow-down"/></svg></a>
 </div>
 {% endmacro %}
 
 {% macro render_own_link(url) %}
 <section class="panel stack">
   <div class="detail">
-    <span class="icon-tile"><span class="icon icon-link"></span></span>
+    <span class="icon-tile"><svg class="icon" aria-hidden="true"><use href="#icon-link"/></svg></span>
     <p class="detail-text">
       <label for="own-link"><strong>Your own link</strong></label>
       <span class="caption">Keep it to come back to your reply.</span>

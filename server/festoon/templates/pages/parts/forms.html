@@ -1,5 +1,5 @@
 {% macro render_alert() %}
-<div class="alert" role="alert" hidden><span class="icon icon-circle-alert"></span><p></p></div>
+<div class="alert" role="alert" hidden><svg class="icon" aria-hidden="true"><use href="#icon-circle-alert"/></svg><p></p></div>
 <noscript><p class="caption centered">Turn on JavaScript in your browser to reply.</p></noscript>
 {% endmacro %}
 
@@ -18,7 +18,7 @@
 {# The script lists the guests who joined or were matched on this browser. #}
 {% macro render_saved_guests() %}
 <div class="stack saved-guests"></div>
-<template id="saved-guest-template"><a class="button"><span>Continue as <bdi></bdi></span><span class="icon icon-chevron-right"></span></a></template>
+<template id="saved-guest-template"><a class="button"><span>Continue as <bdi></bdi></span><svg class="icon" aria-hidden="true"><use href="#icon-chevron-right"/></svg></a></template>
 {% endmacro %}
 
 {% macro render_match_form(heading, explanation) %}

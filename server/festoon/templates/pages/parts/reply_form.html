@@ -2,9 +2,9 @@
 
 {% macro render_stepper(label, value, max, name=none) %}
 <span class="stepper">
-  <button class="icon-button" type="button" value="-1" aria-label="Decrease {{ label }}"><span class="icon icon-minus"></span></button>
+  <button class="icon-button" type="button" value="-1" aria-label="Decrease {{ label }}"><svg class="icon" aria-hidden="true"><use href="#icon-minus"/></svg></button>
   <input type="number" inputmode="numeric"{% if name %} name="{{ name }}" id="{{ name }}"{% else %} aria-label="{{ label }}"{% endif %} min="1" max="{{ max }}" value="{{ value }}">
-  <button class="icon-button" type="button" value="1" aria-label="Increase {{ label }}"><span class="icon icon-plus"></span></button>
+  <button class="icon-button" type="button" value="1" aria-label="Increase {{ label }}"><svg class="icon" aria-hidden="true"><use href="#icon-plus"/></svg></button>
 </span>
 {% endmacro %}
 
@@ -16,7 +16,7 @@
 {% set available_quantity = dish.available_quantity %}
 <li class="dish">
   <label class="dish-label">
-    <span class="checkbox"><input type="checkbox" value="{{ dish.id }}"{% if dish.own_quantity %} checked{% elif not available_quantity %} disabled{% endif %}><span class="icon icon-check"></span></span>
+    <span class="checkbox"><input type="checkbox" value="{{ dish.id }}"{% if dish.own_quantity %} checked{% elif not available_quantity %} disabled{% endif %}><svg class="icon" aria-hidden="true"><use href="#icon-check"/></svg></span>
     <span class="detail-text">
       <bdi class="dish-name">{{ dish.name }}</bdi>
       {% if dish.other_claimant_names %}
@@ -25,7 +25,7 @@
     </span>
   </label>
   <span class="caption dish-needed">{{ available_quantity }} more needed</span>
-  <span class="pill dish-covered"><span class="icon icon-check"></span>Already covered</span>
+  <span class="pill dish-covered"><svg class="icon" aria-hidden="true"><use href="#icon-check"/></svg>Already covered</span>
   {% if available_quantity > 1 %}
   {{ render_stepper("quantity of " ~ dish.name, dish.own_quantity or 1, available_quantity) }}
   {% endif %}
@@ -38,9 +38,9 @@
   <fieldset>
     <legend><h2 class="heading">Can you make it?</h2></legend>
     <div class="answers">
-      <label class="answer status-yes"><input type="radio" name="status" value="yes"{% if status == "yes" %} checked{% endif %}><span class="icon icon-check"></span>Yes</label>
-      <label class="answer status-maybe"><input type="radio" name="status" value="maybe"{% if status == "maybe" %} checked{% endif %}><span class="icon icon-circle-question-mark"></span>Maybe</label>
-      <label class="answer status-no"><input type="radio" name="status" value="no"{% if status == "no" %} checked{% endif %}><span class="icon icon-x"></span>No</label>
+      <label class="answer status-yes"><input type="radio" name="status" value="yes"{% if status == "yes" %} checked{% endif %}><svg class="icon" aria-hidden="true"><use href="#icon-check"/></svg>Yes</label>
+      <label class="answer status-maybe"><input type="radio" name="status" value="maybe"{% if status == "maybe" %} checked{% endif %}><svg class="icon" aria-hidden="true"><use href="#icon-circle-question-mark"/></svg>Maybe</label>
+      <label class="answer status-no"><input type="radio" name="status" value="no"{% if status == "no" %} checked{% endif %}><svg class="icon" aria-hidden="true"><use href="#icon-x"/></svg>No</label>
     </div>
   </fieldset>
 
@@ -71,7 +71,7 @@
 
   <div class="stack stack-tight when-answered">
     <div class="note-field">
-      <span class="icon icon-pen-line"></span>
+      <svg class="icon" aria-hidden="true"><use href="#icon-pen-line"/></svg>
       {# A parser drops one line break after the start tag, so a note's own first one survives. #}
       <textarea class="input" name="noteToHost" rows="1" maxlength="{{ limits.MAX_NOTE_LENGTH }}" dir="auto" placeholder="Add a note for {{ host_name if 0 < host_name | length <= 20 else 'the host' }}" aria-label="Note to the host" data-fields="noteToHost" aria-errormessage="note-error">
 {{ reply.note_to_host if reply else "" }}</textarea>
