@@ -29,7 +29,7 @@ function BottomSheetModal({
   backdropComponent: Backdrop,
   footerComponent: Footer,
   children,
-}: ModalProps) {
+}: ModalProps): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
   useImperativeHandle(ref, () => ({ present: () => setIsDismissed(false), dismiss: () => setIsDismissed(true) }));
   useEffect(() => {
@@ -47,7 +47,7 @@ function BottomSheetModal({
   );
 }
 
-const renderChildren = ({ children }: { children: ReactNode }) => children;
+const renderChildren = ({ children }: { children: ReactNode }): ReactNode => children;
 
 export const bottomSheetMock = {
   __esModule: true,

@@ -1,4 +1,3 @@
-import type { ImageSource } from 'expo-image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 
@@ -16,7 +15,9 @@ import { addPhotos, getPhotoUrl, removePhoto, uploadLocalPhotos } from '@/sync/t
 
 export interface CardPhoto {
   id: string;
-  source: ImageSource;
+  uri: string;
+  /** The session token, when `uri` is on the server. */
+  token?: string | null;
   status: 'uploading' | 'failed' | 'uploaded';
 }
 
@@ -44,13 +45,9 @@ export function useThankYouPhotos(eventId: string, card: Schemas['ThankYou']): T
   function getCardPhoto(id: string): CardPhoto {
     const upload = uploads[id];
     const localPhoto = draft.localPhotos.find((photo) => photo.id === id);
-    if (localPhoto) return { id, source: { uri: localPhoto.uri }, status: upload?.status ?? 'uploading' };
-    if (upload?.status === 'uploaded') return { id, source: { uri: upload.uri }, status: 'uploaded' };
-    return {
-      id,
-      source: { uri: getPhotoUrl(eventId, id), headers: { Authorization: `Bearer ${token}` } },
-      status: 'uploaded',
-    };
+    if (localPhoto) return { id, uri: localPhoto.uri, status: upload?.status ?? 'uploading' };
+    if (upload?.status === 'uploaded') return { id, uri: upload.uri, status: 'uploaded' };
+    return { id, uri: getPhotoUrl(eventId, id), token, status: 'uploaded' };
   }
 
   async function pickPhotos(): Promise<void> {

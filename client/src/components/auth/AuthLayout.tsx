@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -79,6 +80,11 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
           </View>
         </View>
       </KeyboardAwareScrollView>
+      {/* Keeps the status bar legible when the form scrolls under it. */}
+      <LinearGradient
+        colors={[colors.artworkFill, colors.canvasTransparent]}
+        style={[styles.statusBarScrim, { height: insets.top + spacing.lg }]}
+      />
       <IconButton
         icon={onBack ? ChevronLeft : X}
         label={onBack ? 'Back' : 'Close'}
@@ -102,5 +108,6 @@ const styles = StyleSheet.create({
   overlappingPanel: { marginTop: -radii.sheet, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   form: { alignSelf: 'center', width: '100%', maxWidth: sizes.panelMaxWidth, gap: spacing.md },
   titles: { gap: spacing.xs, marginBottom: spacing.sm },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   closeButton: { position: 'absolute' },
 });

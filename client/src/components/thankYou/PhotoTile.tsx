@@ -36,11 +36,14 @@ const LABEL_SUFFIX_BY_STATUS = { uploading: ', uploading', failed: ', not upload
 
 export function PhotoTile({ photo, photoNumber, frame, onPress, onRemove, onDrop }: PhotoTileProps): ReactElement {
   const dragOffset = useSharedValue<{ x: number; y: number } | null>(null);
+  const wasDragged = useSharedValue(false);
 
   const dragGesture = Gesture.Pan()
     .activateAfterLongPress(DRAG_DELAY_MS)
     .runOnJS(true)
+    .onBegin(() => wasDragged.set(false))
     .onStart(() => {
+      wasDragged.set(true);
       getDeviceServices().haptics.playFeedback('impact');
       dragOffset.set({ x: 0, y: 0 });
     })
@@ -65,10 +68,10 @@ export function PhotoTile({ photo, photoNumber, frame, onPress, onRemove, onDrop
       <Animated.View style={[styles.tile, { width: frame.width, height: frame.height }, positionStyle]}>
         <Pressable
           label={`Photo ${photoNumber}${LABEL_SUFFIX_BY_STATUS[photo.status]}`}
-          onPress={onPress}
+          onPress={() => !wasDragged.get() && onPress()}
           style={styles.photo}
         >
-          <PhotoImage source={photo.source} />
+          <PhotoImage photo={photo} />
           {photo.status === 'uploading' && (
             <View style={styles.overlay}>
               <ActivityIndicator aria-hidden color={colors.text} />

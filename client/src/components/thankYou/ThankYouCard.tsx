@@ -60,7 +60,7 @@ export function ThankYouCollage({ event, width, photos }: ThankYouCardProps & { 
               style={[styles.print, { left: left * width, top: top * width, zIndex: PRINT_POSITIONS.length - index }]}
             >
               <View aria-hidden style={{ transform: [{ rotate }] }}>
-                <PhotoPrint source={photo.source} width={width * PRINT_WIDTH_RATIO} />
+                <PhotoPrint photo={photo} width={width * PRINT_WIDTH_RATIO} />
               </View>
             </FadeIn>
           )

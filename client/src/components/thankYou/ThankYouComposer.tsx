@@ -56,7 +56,10 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
   const preview = <ThankYouPreview event={event} message={message} photos={photos} guestName={recipients[0]?.name} />;
 
   function renderPrimaryButton(): ReactElement {
-    const saveProps = { isLoading: composer.isSaving, disabled: photos.some(({ status }) => status !== 'uploaded') };
+    const saveProps = {
+      isLoading: composer.isSaving,
+      disabled: photoState.isPicking || photos.some(({ status }) => status !== 'uploaded'),
+    };
     if (recipients.length > 0) {
       return (
         <Button

@@ -46,9 +46,12 @@ export function ThankYouPreview({ event, message, photos, guestName }: ThankYouP
         )}
       </View>
       <View aria-hidden style={styles.prints}>
-        {photos.map(({ id, source }, index) => (
-          <View key={id} style={{ transform: [{ rotate: PRINT_ROTATIONS[index % PRINT_ROTATIONS.length] ?? '0deg' }] }}>
-            <PhotoPrint source={source} width={width * PRINT_WIDTH_RATIO} />
+        {photos.map((photo, index) => (
+          <View
+            key={photo.id}
+            style={{ transform: [{ rotate: PRINT_ROTATIONS[index % PRINT_ROTATIONS.length] ?? '0deg' }] }}
+          >
+            <PhotoPrint photo={photo} width={width * PRINT_WIDTH_RATIO} />
           </View>
         ))}
       </View>

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { sizes, spacing } from '@/constants/spacing';
+import { sizes } from '@/constants/spacing';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
