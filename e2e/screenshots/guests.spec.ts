@@ -55,6 +55,7 @@ test('guests: empty and adding by hand', async ({ openDevice }) => {
   await page.getByText('0 of 3 guests').waitFor();
   await saveScreenshots(page, 'guests-empty', ['phone', 'small']);
   await getButton(page, 'Add by hand').click();
+  await saveScreenshot(page, 'guests-add');
   await page.getByRole('textbox', { name: 'Phone' }).fill('202 555 01');
   await getButton(page, 'Add guest').click();
   await saveScreenshots(page, 'guests-add-errors', ['phone', 'small']);
@@ -189,4 +190,29 @@ test('saved lists: signed out and missing', async ({ openDevice }) => {
   await page.goto(`/lists/${randomUUID()}`);
   await page.getByText('This list no longer exists').waitFor();
   await saveScreenshot(page, 'lists-missing');
+});
+
+test('guests: over the free limit after an offline edit', async ({ openDevice }) => {
+  const host = await createHost();
+  const eventId = await createEvent(host);
+  await addGuests(host, eventId, GUESTS);
+  const page = await openDevice({ host, path: `/event/${eventId}/guests` });
+  await page.getByText('2 of 3 guests').waitFor();
+  await setDevSettings(page, { network: 'offline' });
+  await addPersonByHand(page, { name: 'Rosa Ruiz', email: 'rosa@example.com' });
+  await addGuests(host, eventId, [{ name: 'Dev Kapoor' }]);
+  await setDevSettings(page, { network: 'online' });
+  await page.getByText('4 of 3 guests').waitFor();
+  await saveScreenshots(page, 'guests-over-limit', ['phone', 'small']);
+});
+
+test('guests: not downloaded yet', async ({ openDevice }) => {
+  const { host, path } = await createEventWithGuests();
+  const page = await openDevice({ host, path: '/lists', settings: { network: 'offline' } });
+  await page.getByRole('heading', { name: 'Saved lists', exact: true }).waitFor();
+  await page.route(/\/events\/[\w-]{36}/, (route) => route.abort());
+  await setDevSettings(page, { network: 'online' });
+  await page.goto(path);
+  await page.getByText('The guests didn’t load').waitFor();
+  await saveScreenshot(page, 'guests-unavailable');
 });

@@ -132,4 +132,10 @@ test('a list of 2,000 people loads into an event, syncs and renders only the vis
   await expect(getPersonRow(page, 'Guest 0')).toBeVisible();
   expect(await getPersonRow(page, 'Guest \\d+').count()).toBeLessThan(50);
   await expect.poll(getGuestNames).toHaveLength(2000);
+
+  await pasteText(page, 'One Too Many, 202-555-0141');
+  await getButton(page, 'Add 1 guest').click();
+  await expect(page.getByText(/holds up to 2,000 guests/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getPersonRow(page, 'Guest 0')).toBeVisible();
 });

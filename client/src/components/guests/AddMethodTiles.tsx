@@ -4,7 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -13,6 +13,9 @@ import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { openAddPeople } from '@/hooks/guests/usePeople';
 import type { PeopleTarget } from '@/store/people';
+
+/** In a shorter window, tall tiles would push every guest off the screen. */
+const MIN_TALL_TILE_WINDOW_HEIGHT = 700;
 
 interface AddMethodTilesProps {
   target: PeopleTarget;
@@ -31,10 +34,11 @@ export function AddMethodTiles({ target, onAddByHand }: AddMethodTilesProps): Re
 }
 
 function Tile({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_TALL_TILE_WINDOW_HEIGHT;
   return (
-    <Pressable label={label} onPress={onPress} style={styles.tile}>
+    <Pressable label={label} onPress={onPress} style={[styles.tile, isCompact && styles.compactTile]}>
       <Icon icon={icon} />
-      <Text variant="bodyStrong">{label}</Text>
+      <Text variant={isCompact ? 'smallStrong' : 'bodyStrong'}>{label}</Text>
     </Pressable>
   );
 }
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.washFill,
   },
+  compactTile: { gap: spacing.xs, paddingVertical: spacing.sm, borderRadius: radii.tile },
 });

@@ -72,8 +72,7 @@ export function GuestsScreen({ target }: { target: PeopleTarget }): ReactElement
       {!isUnlocked && exceedsGuestLimit(guests.length, isUnlocked) && (
         <Notice
           tone="maybe"
-          title={`A free event holds ${limits.freeGuestCount} guests`}
-          message={`All ${guests.length} are kept on this device until you unlock or choose.`}
+          message={`A free event holds ${limits.freeGuestCount} guests, and this one has ${guests.length}.`}
           action={{ label: 'See options', onPress: () => void ensureWithinPlan(eventId) }}
         />
       )}

@@ -135,7 +135,7 @@ export function PeopleEditor({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   listContent: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xxxl },
-  header: { gap: spacing.lg, paddingTop: spacing.sm },
+  header: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: spacing.xxxl + spacing.sm },
   searchRow: {
     flexDirection: 'row',

@@ -18,6 +18,7 @@ export function PersonRow({ person, subtitle, ...rowProps }: PersonRowProps): Re
       subtitle={subtitle ?? formatContact(person, getDeviceServices().locale.region)}
       leading={<Avatar name={person.name} />}
       numberOfLines={1}
+      isOnWash
       {...rowProps}
     />
   );

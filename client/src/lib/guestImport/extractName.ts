@@ -13,6 +13,8 @@ import {
 const LETTER = /\p{L}/u;
 /** A comma followed by a space is left alone, since "Lee, Ann" is one name. */
 const CELL_SEPARATOR = /[\t;|]|,(?! )|(?<="), |, (?=")| -+>? /;
+/** The usual case, which needs none of the slower patterns below. */
+const PLAIN_NAME = /^[ ,:-]*(?!and |or )(\p{L}(?:[\p{L} ’'-]*\p{L})?)[ ,:<-]*$/u;
 const LEADING_PUNCTUATION = /^(?:[^\p{L}\d"“'‘]|\p{Extended_Pictographic})+|^(?:and|or) /u;
 const TRAILING_PUNCTUATION = /(?<![^\p{L}\p{M}\d.)"”'’])[^\p{L}\p{M}\d.)"”'’]+$| ?\.{2,}$/u;
 const ENCLOSING_QUOTES = /^["“'‘]+([^]*?)["”'’]+$/;
@@ -38,6 +40,8 @@ export function hasMobileLabel(text: string): boolean {
 }
 
 function trimPunctuation(text: string): string {
+  const plainName = PLAIN_NAME.exec(text)?.[1];
+  if (plainName) return plainName;
   const trimmed = text.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, '');
   const unquoted = trimmed.replace(ENCLOSING_QUOTES, '$1').replace(/""|\\"/g, '"');
   const hasUnpairedQuote = unquoted.split('"').length % 2 === 0;

@@ -37,6 +37,7 @@ const EXTENSION = String.raw`(?:[ ,;]{0,2}\(?(?:extension|extn?|x|#)[ .:=]{0,2}\
 const PHONE = `${SPREADSHEET_NUMBER}|${DIGIT_SEQUENCE}${EXTENSION}`;
 
 const EMAIL_PATTERN = new RegExp(EMAIL, 'gi');
+const EMAIL_HINT = /@|\.[a-z]{3}/i;
 const PHONE_PATTERN = new RegExp(PHONE, 'gi');
 /** Chinese, Japanese and Korean text puts no space between a name and an address. */
 const UNSPACED_CJK_NAME = /[\u3040-\u9fff\uac00-\ud7a3](?=[\w.+-]+@)/g;
@@ -95,7 +96,7 @@ function findPhones(text: string, hasEmail: boolean, region: Region): ContactMat
 /** Finds everything in a line that is meant as a phone or an email, valid or not, and the text around it. */
 export function tokenizeLine(line: string, region: Region): TokenizedLine {
   const text = line.replace(NON_CONTACT, '').replace(UNSPACED_CJK_NAME, '$& ');
-  const emails = [...text.matchAll(EMAIL_PATTERN)].map((match): ContactMatch => ({
+  const emails = [...(EMAIL_HINT.test(text) ? text.matchAll(EMAIL_PATTERN) : [])].map((match): ContactMatch => ({
     field: 'email',
     value: match[0],
     start: match.index,

@@ -9,7 +9,7 @@ function createVocabulary(commaSeparatedTerms: string): ReadonlySet<string> {
 
 /** Reduces a header or a label to lower-case words without accents, digits or punctuation. */
 export function normalizeTerm(text: string): string {
-  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
+  if (text === '' || PLAIN_WORDS.test(text)) return text.toLowerCase();
   return normalizeSearchText(text)
     .replace(/([a-z])\(s\)/g, '$1')
     .replace(/[^\p{L}\p{M}]+/gu, ' ')

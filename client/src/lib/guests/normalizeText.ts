@@ -1,4 +1,5 @@
-const NON_ASCII_OR_CONTROL = /[^\t\n -~]/;
+/** Text in ASCII and in the letters of the most common scripts is already normalized. */
+const NORMALIZED_TEXT = /^[\t\n -~’\u00c0-\u02af\u0400-\u0481\u0621-\u064a\u4e00-\u9fff]*$/;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Joiners (U+200C, U+200D) are kept inside Persian and Indic words and inside emoji, which need them.
 const STRAY_JOINER =
@@ -19,7 +20,7 @@ function convertToAsciiDigit(digit: string): string {
 
 /** Removes invisible marks, and converts line breaks, spaces, dashes, separators and digits to their ASCII forms. */
 export function normalizeText(text: string): string {
-  if (!NON_ASCII_OR_CONTROL.test(text)) return text;
+  if (NORMALIZED_TEXT.test(text)) return text;
   return text
     .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE_CHARACTER, '')

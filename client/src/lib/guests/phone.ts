@@ -14,6 +14,7 @@ export type Region = string | null | undefined;
 
 const EXTENSION = /[ ,;]*\(?(?:extension|extn?|x|#)[ .:=]*\d{1,6}\)?$|[,;]+\d{1,6}#$/i;
 const SCIENTIFIC_NOTATION = /\d[.,]?\d*E\+?\d+$/i;
+const NORTH_AMERICAN_NUMBER = /^(?:\+?1)?([2-9]\d{9})$/;
 const PHONE_CHARACTERS = /^\(?\+?[\d ()./-]+$/;
 /** Longer than any phone number, so cutting there only bounds the work spent on a refused value. */
 const MAX_PHONE_TEXT_LENGTH = 250;
@@ -41,6 +42,11 @@ function compactPhone(text: string): string {
 }
 
 function parsePossibleNumber(digits: string, defaultCountry: CountryCode | undefined): string | null {
+  // libphonenumber tests a North American number against each of 25 countries, which all accept ten digits.
+  const nationalNumber = NORTH_AMERICAN_NUMBER.exec(digits)?.[1];
+  if (nationalNumber && (digits.startsWith('+') || (defaultCountry && getCountryCallingCode(defaultCountry) === '1'))) {
+    return `+1${nationalNumber}`;
+  }
   const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
