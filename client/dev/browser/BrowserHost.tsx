@@ -15,6 +15,9 @@ const SAFE_AREA_CSS = `
 // A multi-line input grows with its text on a phone.
 const TEXT_INPUT_CSS = 'textarea { field-sizing: content; }';
 
+// A phone keeps a covered screen laid out. Under display: none, FlashList measures its rows as 0 and renders them all.
+const COVERED_SCREEN_CSS = `[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`;
+
 interface BrowserHostProps extends PropsWithChildren {
   settingsStore: DevSettingsStore;
 }
@@ -24,6 +27,7 @@ export function BrowserHost({ settingsStore, children }: BrowserHostProps): Reac
   return (
     <>
       <style>{TEXT_INPUT_CSS}</style>
+      <style>{COVERED_SCREEN_CSS}</style>
       {hasSafeAreaInsets && <style>{SAFE_AREA_CSS}</style>}
       {children}
       <DevPanel settingsStore={settingsStore} />

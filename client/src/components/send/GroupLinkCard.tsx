@@ -67,7 +67,7 @@ export function GroupLinkCard({ groupLink }: { groupLink: GroupLink }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   titles: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

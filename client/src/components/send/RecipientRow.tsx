@@ -48,6 +48,12 @@ export function RecipientRow({ recipient, state, channel, onPress }: RecipientRo
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radii.card },
+  row: {
+    minHeight: sizes.row,
+    paddingVertical: spacing.xs,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.card,
+  },
   current: { backgroundColor: colors.field },
 });

@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
-import { returnToStep } from '@/hooks/eventFlowNavigation';
 import { openReplies } from '@/hooks/eventNavigation';
-import { goBack } from '@/hooks/navigation';
 import { deleteCancelledEvent } from '@/hooks/sendNavigation';
 import type { GroupLink } from '@/hooks/useGroupLink';
 import type { SendActions } from '@/hooks/useSendActions';
@@ -46,13 +43,6 @@ function getFinishedContent({ queueKey: { eventId, kind }, progress, groupLink }
     return {
       secondary: doneButton,
       primary: { label: 'Share the link', icon: CHANNEL_ICONS.link, onPress: groupLink.shareLink },
-    };
-  }
-  if (progress.recipients.length === 0) {
-    const onPress = (): void => returnToStep(eventId, 'guests');
-    return {
-      primary:
-        kind === 'invitation' ? { label: 'Add guests', icon: UserPlus, onPress } : { label: 'Back', onPress: goBack },
     };
   }
   if (kind === 'thankYou') return { primary: doneButton };

@@ -1,10 +1,11 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import type { SendProgress } from '@/hooks/useSendProgress';
 import type { SendKind } from '@/lib/send/queue';
 import { formatCount } from '@/lib/text';
@@ -14,17 +15,17 @@ import { TEXT_BY_KIND } from './sendText';
 interface SendHeadingProps {
   kind: SendKind;
   progress: SendProgress;
-  hasGroupLink: boolean;
   onGroupText?: () => void;
 }
 
-function getHeadingText({ kind, progress, hasGroupLink }: SendHeadingProps): { title: string; subtitle?: string } {
-  const { emptyTitle, emptyMessage, finishedMessage } = TEXT_BY_KIND[kind];
+const LABELLED_BUTTON_MIN_WIDTH = 360;
+
+function getHeadingText({ kind, progress }: SendHeadingProps): { title: string; subtitle?: string } {
+  const { finishedMessage } = TEXT_BY_KIND[kind];
   const { recipients, sentCount, isFinished } = progress;
-  if (recipients.length === 0 && hasGroupLink) {
+  if (recipients.length === 0) {
     return { title: 'Share your link', subtitle: 'Anyone who opens it can add their name and reply.' };
   }
-  if (recipients.length === 0) return { title: emptyTitle, subtitle: emptyMessage };
 
   const title = `${sentCount.toLocaleString('en-US')} of ${recipients.length.toLocaleString('en-US')} sent`;
   if (!isFinished) return { title };
@@ -39,6 +40,7 @@ function getHeadingText({ kind, progress, hasGroupLink }: SendHeadingProps): { t
 
 export function SendHeading(props: SendHeadingProps): ReactElement {
   const { onGroupText } = props;
+  const isNarrow = useWindowDimensions().width < LABELLED_BUTTON_MIN_WIDTH;
   const { title, subtitle } = getHeadingText(props);
   return (
     <View>
@@ -46,7 +48,16 @@ export function SendHeading(props: SendHeadingProps): ReactElement {
         <Text role="heading" aria-live="polite" variant="display" style={styles.title}>
           {title}
         </Text>
-        {onGroupText && (
+        {onGroupText && isNarrow && (
+          <IconButton
+            label="Group text"
+            icon={MessagesSquare}
+            variant="wash"
+            size={sizes.buttonSmall}
+            onPress={onGroupText}
+          />
+        )}
+        {onGroupText && !isNarrow && (
           <Button label="Group text" icon={MessagesSquare} variant="wash" size="small" onPress={onGroupText} />
         )}
       </View>

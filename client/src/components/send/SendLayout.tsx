@@ -30,6 +30,7 @@ const getRecipientKey = ({ id }: Recipient): string => id;
 function SingleColumn(props: SendLayoutProps): ReactElement {
   const { queueKey, summary, groupLinkCard, footer, recipients, currentIndex, renderRecipient } = props;
   const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = recipients.length > COLLAPSED_ROW_COUNT;
 
   return (
     <SendFrame queueKey={queueKey} isScrollable={false} footer={footer}>
@@ -41,8 +42,8 @@ function SingleColumn(props: SendLayoutProps): ReactElement {
         contentContainerStyle={styles.listContent}
         ListHeaderComponent={<View style={styles.summary}>{summary}</View>}
         ListFooterComponent={
-          <View style={styles.listFooter}>
-            {recipients.length > COLLAPSED_ROW_COUNT && (
+          <View style={!isCollapsible && styles.spacedCard}>
+            {isCollapsible && (
               <TextLink
                 label={isExpanded ? 'Show fewer' : `Show all ${recipients.length.toLocaleString('en-US')} guests`}
                 onPress={() => setIsExpanded(!isExpanded)}
@@ -115,8 +116,8 @@ export function SendLayout(props: SendLayoutProps): ReactElement {
 
 const styles = StyleSheet.create({
   listContent: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
-  summary: { gap: spacing.lg, paddingBottom: spacing.md },
-  listFooter: { gap: spacing.xxs, paddingTop: spacing.xxs },
+  summary: { gap: spacing.md, paddingBottom: spacing.md },
+  spacedCard: { paddingTop: spacing.md },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   aside: { position: 'absolute', inset: 0 },

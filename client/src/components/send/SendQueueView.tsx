@@ -19,6 +19,7 @@ import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
 import { RecipientRow } from './RecipientRow';
 import { RecipientSheet } from './RecipientSheet';
+import { SendEmptyView } from './SendEmptyView';
 import { SendFooter } from './SendFooter';
 import { SendHeading } from './SendHeading';
 import { SendLayout } from './SendLayout';
@@ -67,12 +68,13 @@ export function SendQueueView({ queueKey, event, prepared, canSendText }: SendQu
     setOpenSheetName('recipient');
   }
 
+  if (recipients.length === 0 && !groupLink) return <SendEmptyView queueKey={queueKey} />;
+
   const summary = (
     <>
       <SendHeading
         kind={kind}
         progress={progress}
-        hasGroupLink={groupLink !== null}
         onGroupText={canGroupText ? () => setOpenSheetName('groupText') : undefined}
       />
       <SendNotices
@@ -81,15 +83,13 @@ export function SendQueueView({ queueKey, event, prepared, canSendText }: SendQu
         isTextingBlocked={!actions.availability.sms && textableRecipients.length > 0}
         onEditMessage={openMessageSheet}
       />
-      {(currentRecipient ?? groupLink) && (
-        <MessageBubble
-          design={getDesign(event.designId, event.occasionId)}
-          guestName={currentRecipient?.name ?? null}
-          text={message.text}
-          url={currentRecipient?.url ?? groupLink?.url ?? null}
-          onEdit={openMessageSheet}
-        />
-      )}
+      <MessageBubble
+        design={getDesign(event.designId, event.occasionId)}
+        guestName={currentRecipient?.name ?? null}
+        text={message.text}
+        url={currentRecipient?.url ?? groupLink?.url ?? null}
+        onEdit={openMessageSheet}
+      />
     </>
   );
 
