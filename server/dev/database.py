@@ -1,6 +1,10 @@
 """Creates, migrates and drops the databases of the dev entry and the tests."""
 
 import asyncio
+import os
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import asyncpg
 from alembic import command
@@ -62,3 +66,16 @@ def drop_database(database_url: str) -> None:
         asyncio.run(execute_on_server(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)"))
     except (OSError, asyncpg.PostgresError) as error:
         raise SystemExit(describe_connection_error(database_url, error)) from None
+
+
+@contextmanager
+def create_scratch_database(purpose: str) -> Iterator[str]:
+    """Yield the URL of a migrated, temporary database on the server that DATABASE_URL names."""
+    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = server_url.set(database=f"festoon_{purpose}_{secrets.token_hex(4)}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

@@ -3,15 +3,12 @@
 DATABASE_URL names the server; its own database is never touched.
 """
 
-import os
-import secrets
-
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import delete, make_url
+from sqlalchemy import delete
 
 from dev.app import create_dev_settings
-from dev.database import DEFAULT_DATABASE_URL, drop_database, prepare_database
+from dev.database import create_scratch_database
 from dev.receipts import verify_dev_receipt
 from festoon.app import create_app
 from festoon.db.models import MagicCode, RateLimitCounter, ReminderOptOut, User
@@ -28,15 +25,11 @@ password_context.update(bcrypt_sha256__rounds=MIN_BCRYPT_ROUNDS)
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
-    url = server_url.set(database=f"festoon_test_{secrets.token_hex(4)}")
-    scratch_url = url.render_as_string(hide_password=False)
     try:
-        prepare_database(scratch_url)
+        with create_scratch_database("test") as database_url:
+            yield database_url
     except SystemExit as error:
         pytest.exit(str(error), returncode=1)
-    yield scratch_url
-    drop_database(scratch_url)
 
 
 @pytest.fixture(scope="session")
@@ -54,7 +47,7 @@ def inbox(running_inbox):
 
 @pytest.fixture(scope="session")
 def settings(database_url, running_inbox):
-    return create_dev_settings(
+    settings = create_dev_settings(
         running_inbox,
         database_url=database_url,
         public_url="https://festoon.example.com",
@@ -62,6 +55,9 @@ def settings(database_url, running_inbox):
         # Tests call the scheduled jobs themselves.
         reminder_interval_seconds=ONE_DAY_SECONDS,
     )
+    if not (settings.guest_page_directory / "manifest.json").is_file():
+        pytest.exit("The guest page is not built. Run `npm run build`.", returncode=1)
+    return settings
 
 
 @pytest.fixture(scope="session")

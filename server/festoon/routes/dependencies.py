@@ -9,7 +9,7 @@ from starlette.requests import HTTPConnection
 
 from festoon.config import Settings
 from festoon.context import AppContext
-from festoon.services.rate_limits import RateLimiter
+from festoon.services.rate_limits import RateLimiter, get_subscriber_address
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:
@@ -31,7 +31,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    return get_subscriber_address(connection.client.host if connection.client else "unknown")
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]

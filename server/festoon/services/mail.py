@@ -2,6 +2,7 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from email import policy
 from email.header import Header
@@ -20,6 +21,9 @@ logger = logging.getLogger(__name__)
 SMTP_TIMEOUT_SECONDS = 10
 # Headers added with `set_raw` are then sent as they are.
 MAIL_POLICY = policy.default.clone(refold_source="none", cte_type="7bit")
+
+# Separate from the default executor, so that a stalled mail server cannot block password checks.
+smtp_executor = ThreadPoolExecutor(max_workers=8, thread_name_prefix="smtp")
 
 
 class MailDeliveryError(UnavailableError):
@@ -82,7 +86,9 @@ def deliver_mail(settings: Settings, mail: Mail) -> None:
 
 async def send_mail(settings: Settings, mail: Mail) -> None:
     try:
-        await asyncio.to_thread(deliver_mail, settings, mail)
+        await asyncio.get_running_loop().run_in_executor(
+            smtp_executor, deliver_mail, settings, mail
+        )
     except OSError as error:
         # Only the type is logged, because an SMTP error quotes the recipient.
         logger.error(

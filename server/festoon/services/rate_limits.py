@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy import bindparam, case, func
 from sqlalchemy.dialects.postgresql import insert
@@ -26,6 +27,15 @@ COUNT_REQUEST = (
     )
     .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
 )
+
+
+def get_subscriber_address(host: str) -> str:
+    """An IPv6 subscriber holds a whole /64, and could otherwise use a new address per request."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address.packed, 64), strict=False))
 
 
 @dataclass(frozen=True)
