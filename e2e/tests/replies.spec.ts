@@ -46,7 +46,7 @@ for (const composer of ['ios', 'android'] as const) {
     await page.getByRole('button', { name: 'Remind 1 unopened' }).click();
     await page.getByRole('button', { name: 'Text Cy' }).click();
     await answerComposer(page);
-    if (composer === 'android') await page.getByRole('button', { name: /^Sent/ }).click();
+    if (composer === 'android') await page.getByRole('button', { name: 'Yes, it’s sent' }).click();
 
     const getReminderCounts = async () =>
       (
