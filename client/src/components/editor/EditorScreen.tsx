@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { PreviewPane } from '@/components/preview/PreviewPane';
@@ -18,10 +19,11 @@ import { MissingEventScreen } from './MissingEventScreen';
 export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
   const occasion = useEventOccasion(eventId);
   const windowLayout = useLayoutMode();
+  const layout = getEditorLayout(windowLayout);
+  const showsBars = useKeyboardState(({ isVisible }) => !isVisible) || !layout.hidesBarsWhileTyping;
   const [isPreviewRequested, setIsPreviewRequested] = useState(false);
   if (!occasion) return <MissingEventScreen />;
 
-  const layout = getEditorLayout(windowLayout);
   const isPhone = layout.previewPosition === 'sheet';
   const isSheetOpen = isPhone && isPreviewRequested;
   const deviceName = windowLayout.mode === 'tablet' ? 'tablet' : 'phone';
@@ -31,8 +33,10 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
     <Screen
       maxWidth={layout.hasTwoColumns ? sizes.gridMaxWidth : sizes.formMaxWidth}
       background={isPhone && <OccasionWash occasion={occasion} variant="header" />}
-      header={<EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={deviceName} />}
-      footer={!layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
+      header={
+        showsBars && <EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={deviceName} />
+      }
+      footer={showsBars && !layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
     >
       <EditorForm
         eventId={eventId}

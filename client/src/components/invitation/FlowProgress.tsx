@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/spacing';
+import { radii } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
 import { openDesignPicker, returnToStep } from '@/hooks/eventFlowNavigation';
 
@@ -24,6 +24,7 @@ const STEPS = [
 ] as const;
 
 const BAR_HEIGHT = 4;
+const STEP_GAP = 6;
 const STEP_HEIGHT = 26;
 
 /** The Design, Details, Guests and Send bar. A completed step is a button that goes back to it. */
@@ -68,8 +69,8 @@ export function FlowProgress({ eventId, step, style }: FlowProgressProps): React
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 6 },
-  step: { flex: 1, gap: 6, minHeight: STEP_HEIGHT },
+  steps: { flexDirection: 'row', gap: STEP_GAP },
+  step: { flex: 1, gap: STEP_GAP, minHeight: STEP_HEIGHT },
   bar: { height: BAR_HEIGHT, borderRadius: radii.round, backgroundColor: colors.washBorder },
   reachedBar: { backgroundColor: colors.text },
 });

@@ -40,5 +40,5 @@ export function OccasionTile({ occasion, width, caption, onPress }: OccasionTile
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6 },
+  tile: { gap: spacing.sm },
 });

@@ -16,6 +16,8 @@ interface InvitationPreviewProps {
   replayCount: number;
 }
 
+const TITLE_MIN_WIDTH = 280;
+
 /** The playing card with the event's details below or beside it. */
 export function InvitationPreview({ eventId, occasion, layout, replayCount }: InvitationPreviewProps): ReactElement {
   const { isSideBySide, cardWidth, detailsWidth } = layout;
@@ -25,7 +27,11 @@ export function InvitationPreview({ eventId, occasion, layout, replayCount }: In
         <LiveCard eventId={eventId} width={cardWidth} isPlaying replayCount={replayCount} style={styles.card} />
       </View>
       <View style={{ width: detailsWidth }}>
-        <InvitationDetails eventId={eventId} occasion={occasion} showsTitle={isSideBySide} />
+        <InvitationDetails
+          eventId={eventId}
+          occasion={occasion}
+          showsTitle={isSideBySide && detailsWidth >= TITLE_MIN_WIDTH}
+        />
       </View>
     </View>
   );

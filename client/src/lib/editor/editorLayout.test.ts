@@ -16,6 +16,10 @@ describe('getEditorLayout', () => {
     expect(getEditorLayout({ mode: 'tablet', fold: null, width: 700, height: 1000 }).previewLength).toBe(310);
   });
 
+  it('hides the bars while typing on a phone in landscape', () => {
+    expect(getEditorLayout({ mode: 'tablet', fold: null, width: 844, height: 390 }).hidesBarsWhileTyping).toBe(true);
+  });
+
   it('leaves a vertical hinge empty', () => {
     const fold = { bounds: { x: 540, y: 0, width: 34, height: 720 } };
     expect(getEditorLayout({ mode: 'book', fold, width: 1114, height: 720 })).toMatchObject({

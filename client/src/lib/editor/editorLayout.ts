@@ -13,6 +13,8 @@ export interface EditorLayout {
   hasTwoColumns: boolean;
   /** The primary action sits in the header, and there is no footer. */
   hasCompactHeader: boolean;
+  /** The header, the footer and the keyboard together would cover the form, as on a phone in landscape. */
+  hidesBarsWhileTyping: boolean;
 }
 
 interface EditorWindow extends Size {
@@ -21,6 +23,7 @@ interface EditorWindow extends Size {
 }
 
 const MIN_TABLET_FORM_WIDTH = 390;
+const BARS_WITH_KEYBOARD_MIN_HEIGHT = 500;
 const TITLE_ROW_MIN_WIDTH = 520;
 const WIDE_FORM_MIN_WIDTH = 660;
 
@@ -50,5 +53,6 @@ export function getEditorLayout(window: EditorWindow): EditorLayout {
     titleLayout: panes.previewPosition === 'sheet' ? 'card' : paneTitleLayout,
     hasTwoColumns: isWideAndShort,
     hasCompactHeader: isWideAndShort,
+    hidesBarsWhileTyping: window.height < BARS_WITH_KEYBOARD_MIN_HEIGHT,
   };
 }
