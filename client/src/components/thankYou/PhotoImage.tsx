@@ -14,7 +14,11 @@ export function PhotoImage({ photo: { uri, token } }: { photo: CardPhoto }): Rea
     () => (token ? { uri, headers: { Authorization: `Bearer ${token}` } } : { uri }),
     [uri, token],
   );
-  return <Image source={source} cachePolicy="memory" transition={motion.enterDurationMs} alt="" style={styles.image} />;
+  return (
+    <View aria-hidden style={styles.image}>
+      <Image source={source} cachePolicy="memory" transition={motion.enterDurationMs} style={StyleSheet.absoluteFill} />
+    </View>
+  );
 }
 
 const PRINT_ASPECT_RATIO = 0.87;

@@ -24,7 +24,7 @@ export function UnlockBenefits({ isUnlocked }: { isUnlocked: boolean }): ReactEl
           <IconTile icon={isUnlocked ? Check : icon} tone={isUnlocked ? 'yes' : undefined} size={sizes.touchTarget} />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
-            <Text variant="small" color="textSecondary">
+            <Text variant="small" color="textOnWash">
               {description}
             </Text>
           </View>
