@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { GuestList } from '../../client/src/api/types';
 import { getData, type Host } from './api';
+import type { DeviceOptions } from './device';
+
+export type OpenDevice = (options?: DeviceOptions) => Promise<Page>;
 
 interface PersonInput {
   name: string;

@@ -7,6 +7,7 @@ import {
   getButton,
   getPersonRow,
   getServerGuestNames,
+  type OpenDevice,
   pasteText,
   removePerson,
   submitSheet,
@@ -14,7 +15,7 @@ import {
 
 const FIVE_PEOPLE = ['Ann', 'Bo', 'Cy', 'Dee', 'Ed'].map((name, index) => `${name}, 202-555-014${index}`).join('\n');
 
-async function openGuests(openDevice, { isUnlocked = false, guestNames = [] as string[] } = {}) {
+async function openGuests(openDevice: OpenDevice, { isUnlocked = false, guestNames = [] as string[] } = {}) {
   const host = await createHost({ isUnlocked });
   const eventId = await createEvent(host);
   if (guestNames.length > 0)

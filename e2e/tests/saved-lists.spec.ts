@@ -10,6 +10,7 @@ import {
   getPersonRow,
   getServerGuestNames,
   getServerLists,
+  type OpenDevice,
   removePerson,
   submitSheet,
 } from '../support/guests';
@@ -26,7 +27,7 @@ async function signInAndOpenLists(page: Page, host: Host) {
   await getButton(page, /^Saved lists/).click();
 }
 
-async function openListOnTwoDevices(openDevice, personNames: string[]) {
+async function openListOnTwoDevices(openDevice: OpenDevice, personNames: string[]) {
   const host = await createHost();
   const path = `/lists/${await createList(host, 'Neighbors', personNames)}`;
   const devices: Page[] = await Promise.all([openDevice({ host, path }), openDevice({ host, path })]);

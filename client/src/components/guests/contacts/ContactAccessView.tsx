@@ -8,6 +8,27 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { getDeviceServices } from '@/device/services';
 import type { AddressBook } from '@/hooks/guests/useAddressBook';
 
+const CONTENT_BY_PERMISSION = {
+  undetermined: {
+    icon: BookUser,
+    title: 'Pick from your contacts',
+    message: 'Your address book stays on this device. Only the people you choose are saved.',
+    actionLabel: 'Continue',
+  },
+  denied: {
+    icon: Lock,
+    title: 'Contacts access is off',
+    message: 'Allow access to pick people from your contacts. Only the people you choose are saved.',
+    actionLabel: 'Allow access',
+  },
+  blocked: {
+    icon: Lock,
+    title: 'Contacts access is off',
+    message: 'Open Settings, choose Contacts and allow Festoon. Then come back here.',
+    actionLabel: 'Open Settings',
+  },
+};
+
 interface ContactAccessViewProps {
   addressBook: AddressBook;
   onAddByHand: () => void;
@@ -47,36 +68,8 @@ export function ContactAccessView({ addressBook, onAddByHand }: ContactAccessVie
     );
   }
 
-  switch (state.permission) {
-    case 'undetermined':
-      return (
-        <EmptyView
-          icon={BookUser}
-          title="Pick from your contacts"
-          message="Your address book stays on this device. Only the people you choose are saved."
-          action={{ label: 'Continue', onPress: requestAccess }}
-          secondaryAction={addByHandAction}
-        />
-      );
-    case 'denied':
-      return (
-        <EmptyView
-          icon={Lock}
-          title="Contacts access is off"
-          message="Allow access to pick people from your contacts. Only the people you choose are saved."
-          action={{ label: 'Allow access', onPress: requestAccess }}
-          secondaryAction={addByHandAction}
-        />
-      );
-    case 'blocked':
-      return (
-        <EmptyView
-          icon={Lock}
-          title="Contacts access is off"
-          message="Open Settings, choose Contacts and allow Festoon. Then come back here."
-          action={{ label: 'Open Settings', onPress: () => void getDeviceServices().linking.openSettings() }}
-          secondaryAction={addByHandAction}
-        />
-      );
-  }
+  const { actionLabel, ...content } = CONTENT_BY_PERMISSION[state.permission];
+  const onPress =
+    state.permission === 'blocked' ? () => void getDeviceServices().linking.openSettings() : requestAccess;
+  return <EmptyView {...content} action={{ label: actionLabel, onPress }} secondaryAction={addByHandAction} />;
 }
