@@ -26,7 +26,6 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
 
   const isPhone = layout.previewPosition === 'sheet';
   const isSheetOpen = isPhone && isPreviewRequested;
-  const deviceName = windowLayout.mode === 'tablet' ? 'tablet' : 'phone';
   const openSheet = isPhone ? () => setIsPreviewRequested(true) : undefined;
 
   const form = (
@@ -34,7 +33,9 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
       maxWidth={layout.hasTwoColumns ? sizes.gridMaxWidth : sizes.formMaxWidth}
       background={isPhone && <OccasionWash occasion={occasion} variant="header" />}
       header={
-        showsBars && <EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={deviceName} />
+        showsBars && (
+          <EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={layout.deviceName} />
+        )
       }
       footer={showsBars && !layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
     >

@@ -15,6 +15,8 @@ export interface EditorLayout {
   hasCompactHeader: boolean;
   /** The header, the footer and the keyboard together would cover the form, as on a phone in landscape. */
   hidesBarsWhileTyping: boolean;
+  /** What the save status calls the device. */
+  deviceName: 'phone' | 'tablet';
 }
 
 interface EditorWindow extends Size {
@@ -23,7 +25,7 @@ interface EditorWindow extends Size {
 }
 
 const MIN_TABLET_FORM_WIDTH = 390;
-const BARS_WITH_KEYBOARD_MIN_HEIGHT = 500;
+const SHORT_WINDOW_MAX_HEIGHT = 500;
 const TITLE_ROW_MIN_WIDTH = 520;
 const WIDE_FORM_MIN_WIDTH = 660;
 
@@ -47,12 +49,14 @@ export function getEditorLayout(window: EditorWindow): EditorLayout {
   const panes = getPanes(window);
   const formWidth = window.width - (panes.previewPosition === 'right' ? panes.previewLength + panes.foldLength : 0);
   const isWideAndShort = panes.previewPosition === 'top' && formWidth >= WIDE_FORM_MIN_WIDTH;
+  const isShortWindow = window.height < SHORT_WINDOW_MAX_HEIGHT;
   const paneTitleLayout = formWidth >= TITLE_ROW_MIN_WIDTH ? 'row' : 'column';
   return {
     ...panes,
     titleLayout: panes.previewPosition === 'sheet' ? 'card' : paneTitleLayout,
     hasTwoColumns: isWideAndShort,
     hasCompactHeader: isWideAndShort,
-    hidesBarsWhileTyping: window.height < BARS_WITH_KEYBOARD_MIN_HEIGHT,
+    hidesBarsWhileTyping: isShortWindow,
+    deviceName: window.mode === 'tablet' && !isShortWindow ? 'tablet' : 'phone',
   };
 }
