@@ -1,18 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import path from 'node:path';
-import which from 'which';
 
+import { findChromium } from '../scripts/findChromium';
 import { OUTPUT_DIRECTORY } from './support/paths';
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
-  const executablePath = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (executablePath) return executablePath;
-  console.error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
-  process.exit(1);
-}
 
 // Workers evaluate this file again and inherit the value. It names the run's database and result directory.
 process.env.E2E_RUN_ID ??= String(process.pid);

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { after, before, test } from 'node:test';
 import { chromium, type Browser } from '@playwright/test';
 import sharp from 'sharp';
+import { findChromium } from '../../../scripts/findChromium';
 import { loadDesign } from '../../src/build/discovery';
 import { renderFrame } from '../../src/build/stills';
 import {
@@ -76,7 +77,7 @@ const SCENES: Record<string, SceneChild> = {
 
 let browser: Browser;
 before(async () => {
-  browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  browser = await chromium.launch({ executablePath: findChromium() });
 });
 after(() => browser.close());
 
