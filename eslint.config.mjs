@@ -1,7 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
-const TEST_FILES = ['**/*.{test,spec,bench}.{ts,tsx}'];
+const TEST_FILES = ['**/*.{test,spec,bench}.{ts,tsx}', 'client/test/**'];
 
 /** Client layers, outermost first. A layer imports only from itself and from later ones. */
 const CLIENT_LAYERS = [['app'], ['components'], ['hooks'], ['store', 'sync', 'api', 'device'], ['lib', 'constants']];
