@@ -1,0 +1,40 @@
+import type { OccasionSource } from '../kit';
+
+export const occasion: OccasionSource = {
+  name: 'Thanksgiving',
+  group: 'holiday',
+  sortOrder: 11,
+  keywords: ['friendsgiving', 'turkey', 'harvest', 'fall', 'autumn', 'potluck', 'feast'],
+  palette: ['#e8802c', '#c8402c', '#f2bc48', '#8c9c48', '#fbe8c4'],
+  wash: ['#6a2c14', '#4a2018', '#2c1a1c'],
+  accent: '#f8cc84',
+  suggestedTitles: ['Thanksgiving at our table', 'Gather and give thanks', 'Friendsgiving'],
+  suggestedMessages: [
+    'We have a lot to be thankful for, and you are high on the list. Come hungry.',
+    'We’ll roast the turkey. Bring a favorite side and leave room for pie.',
+  ],
+  suggestedDishes: [
+    'Stuffing',
+    'Mashed potatoes',
+    'Green bean casserole',
+    'Sweet potatoes',
+    'Cranberry sauce',
+    'Dinner rolls',
+    'Pumpkin pie',
+    'Apple cider',
+  ],
+  dates: [
+    '2026-11-26',
+    '2027-11-25',
+    '2028-11-23',
+    '2029-11-22',
+    '2030-11-28',
+    '2031-11-27',
+    '2032-11-25',
+    '2033-11-24',
+    '2034-11-23',
+    '2035-11-22',
+    '2036-11-27',
+  ],
+  season: null,
+};
