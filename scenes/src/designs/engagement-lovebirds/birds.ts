@@ -26,7 +26,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { BLUE_BIRD, CREAM, GOLD, GREEN_BIRD, INK, LEAF, PALE_WISTERIA, ROSE, WOOD } from './palette';
+import { BLUE_BIRD, CREAM, GOLD, GREEN_BIRD, INK, LEAF, PALE_WISTERIA, ROSE, WISTERIA, WOOD } from './palette';
 
 const KISS_FRAME = 60;
 const BODY =
@@ -36,6 +36,7 @@ interface BirdOptions {
   tones: Tones;
   faceColor: string;
   breastColor: string;
+  beakColor: string;
   blinkFrame: number;
 }
 
@@ -75,7 +76,7 @@ function drawWing([dark, base, light]: Tones): SceneNode {
 /** Faces right, with its feet at the origin. `children` move with the beak. */
 function drawBird(
   placement: Placement,
-  { tones, faceColor, breastColor, blinkFrame }: BirdOptions,
+  { tones, faceColor, breastColor, beakColor, blinkFrame }: BirdOptions,
   ...children: SceneChild[]
 ): SceneNode {
   return createGroup(
@@ -85,7 +86,7 @@ function drawBird(
         enter: { delay: 40, duration: 40, scale: 0, easing: 'overshoot' },
         timeline: { keyframes: createPoseHold({ startFrame: KISS_FRAME - 30, duration: 140, rotation: 6.5 }) },
       },
-      fillPath('M110,-340C160,-344 172,-296 146,-262Q140,-282 112,-282Z', '#e4503c'),
+      fillPath('M110,-340C160,-344 172,-296 146,-262Q140,-282 112,-282Z', beakColor),
       drawBrushedShape(BODY, { tones, shadeWidth: 18 }),
       fillPath(
         intersectPaths(createScallop({ x: 66, y: -290, radius: 150, lobeCount: 20, depth: 0.07, error: 0.02 }), BODY),
@@ -135,7 +136,7 @@ function drawTail(placement: Placement, tones: Tones): SceneNode {
 function drawOfferedRing(): SceneNode {
   return createGroup(
     { x: 150, y: -272, rotation: -12, scale: 1.2, oscillate: { rotation: 9, cycles: 2 } },
-    strokePath('M0,0V42', ROSE[0], { width: 5 }),
+    strokePath('M0,0V42', WISTERIA[0], { width: 5 }),
     strokePath(createEllipse({ y: 96, radius: 30 }), GOLD[0], { width: 12 }),
     strokePath(createEllipse({ x: -1, y: 95, radius: 30 }), GOLD[1], { width: 7 }),
     fillPath('M-16,34H16L28,48L0,72L-28,48Z', '#ffffff'),
@@ -179,12 +180,13 @@ export function drawSwing(): SceneNode {
     drawBird(right, {
       tones: BLUE_BIRD,
       faceColor: '#f0e6fa',
+      beakColor: GOLD[1],
       breastColor: PALE_WISTERIA[0],
       blinkFrame: KISS_FRAME + 10,
     }),
     drawBird(
       left,
-      { tones: GREEN_BIRD, faceColor: '#f8845c', breastColor: '#fcd058', blinkFrame: 200 },
+      { tones: GREEN_BIRD, faceColor: '#f8845c', beakColor: '#e4503c', breastColor: '#fcd058', blinkFrame: 200 },
       drawOfferedRing(),
     ),
     [-220, 0, 220].map((x, index) =>
