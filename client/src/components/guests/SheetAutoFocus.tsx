@@ -1,6 +1,6 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { type RefObject, useEffect, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -19,7 +19,8 @@ export function SheetAutoFocus({ inputRef }: { inputRef: RefObject<TextInput | n
   );
 
   useEffect(() => {
-    if (hasOpened) inputRef.current?.focus();
+    // The host may have started on another field during the animation.
+    if (hasOpened && !TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
   }, [hasOpened, inputRef]);
 
   return null;
