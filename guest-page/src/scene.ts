@@ -62,8 +62,8 @@ function showPoster(card: HTMLElement): void {
 /** Under reduced motion the markup already shows the poster, and neither the player nor the scene is downloaded. */
 export async function playScene(card: HTMLElement): Promise<void> {
   if (prefersReducedMotion()) return;
-  // On a slow connection the text must not share its bandwidth with the scene.
-  await document.fonts.ready;
+  // The fonts get the bandwidth first. `document.fonts.ready` would also wait for them, but forces an extra layout.
+  await new Promise((resolve) => addEventListener('load', resolve, { once: true }));
   try {
     controlPlayback(card, await loadAnimation(card));
   } catch (error) {

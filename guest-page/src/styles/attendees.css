@@ -1,13 +1,3 @@
-/* Below the first screen, and its names may need further fonts. */
-.attendance {
-  content-visibility: auto;
-  contain-intrinsic-height: auto 340px;
-}
-
-.attendance .text-link {
-  outline-offset: -2px;
-}
-
 .section-header {
   display: flex;
   gap: 12px;

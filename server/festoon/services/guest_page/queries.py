@@ -13,7 +13,6 @@ from sqlalchemy.dialects.postgresql import JSON, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 
-from festoon import limits
 from festoon.db.models import Dish, DishClaim, Event, Guest, GuestToken, Reply, User
 from festoon.enums import GuestSource, GuestTokenKind, ReplyStatus, SentVia
 from festoon.services.guest_page.links import (
@@ -33,6 +32,7 @@ from festoon.services.guest_page.views import (
     ReplyView,
     SharedView,
 )
+from festoon.services.plan import get_max_guest_count
 
 FIRST_ATTENDEE_COUNT = 12
 
@@ -213,8 +213,7 @@ async def load_invitation(connection: AsyncConnection, token: str) -> GuestView 
     if row := (await connection.execute(SELECT_GUEST_VIEW, parameters)).one_or_none():
         return create_guest_view(row)
     if row := (await connection.execute(SELECT_GROUP_VIEW, parameters)).one_or_none():
-        is_unlocked = row.unlock_purchased_at is not None
-        max_guest_count = limits.MAX_GUEST_COUNT if is_unlocked else limits.FREE_GUEST_COUNT
+        max_guest_count = get_max_guest_count(User(unlock_purchased_at=row.unlock_purchased_at))
         return SharedView(create_event_view(row), is_full=row.guest_count >= max_guest_count)
     raise LinkGoneError
 

@@ -6,7 +6,7 @@
 
 {% macro render_attendance(attendance) %}
 {% if attendance and attendance.attendee_count %}
-<section class="stack attendance" aria-labelledby="attendees-heading">
+<section class="stack" aria-labelledby="attendees-heading">
   <div class="section-header">
     <h2 class="subheading" id="attendees-heading">Who’s coming</h2>
     <p class="caption">{{ "{:,}".format(attendance.headcount) }} {{ "person" if attendance.headcount == 1 else "people" }}</p>
