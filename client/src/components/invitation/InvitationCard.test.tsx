@@ -32,6 +32,25 @@ describe('InvitationCard', () => {
     expect(play).toHaveBeenCalledWith(MARKERS.loop.startFrame, MARKERS.loop.endFrame);
   });
 
+  it('shows a cached scene, which sends no load event', () => {
+    jest.useFakeTimers();
+    render(card());
+    act(() => jest.advanceTimersByTime(500));
+    expect(screen.getByTestId('scene-barbecue-dusk-intro', { includeHiddenElements: true })).toHaveStyle({
+      opacity: 1,
+    });
+  });
+
+  it('plays the whole intro of a scene that loads slowly', () => {
+    jest.useFakeTimers();
+    render(card());
+    const play = jest.spyOn(getScene().instance, 'play');
+    act(() => jest.advanceTimersByTime(1000));
+    act(() => getScene().props.onAnimationLoaded());
+    act(() => jest.advanceTimersByTime(1900));
+    expect(play).toHaveBeenLastCalledWith(MARKERS.intro.startFrame, MARKERS.loop.endFrame);
+  });
+
   it('keeps the scene when the title changes', () => {
     render(card());
     const { instance } = getScene();
