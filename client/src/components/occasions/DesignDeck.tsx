@@ -1,5 +1,5 @@
 import type { Design } from '@festoon/scenes/catalog';
-import { createContext, useContext, type ReactElement, type Ref } from 'react';
+import { createContext, useContext, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swiper from 'react-native-deck-swiper';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -34,6 +34,15 @@ const DeckContext = createContext<DeckState | null>(null);
 export function DesignDeck({ ref, onIndexChange, ...deck }: DesignDeckProps): ReactElement {
   const { designs, activeIndex, cardWidth } = deck;
   const cardSize = { width: cardWidth, height: cardWidth / CARD_ASPECT_RATIO };
+  // iOS ignores React's transform on a view that the native animation driver has moved, so a swiped card would stay
+  // off screen. Its swipe count is part of its key, which gives it a new view.
+  const [swipeCountByIndex, setSwipeCountByIndex] = useState<Record<number, number>>({});
+
+  function handleSwiped(index: number): void {
+    setSwipeCountByIndex((counts) => ({ ...counts, [index]: (counts[index] ?? 0) + 1 }));
+    onIndexChange((index + 1) % designs.length);
+  }
+
   return (
     <DeckContext value={deck}>
       <View style={cardSize}>
@@ -43,9 +52,9 @@ export function DesignDeck({ ref, onIndexChange, ...deck }: DesignDeckProps): Re
           ref={ref}
           cards={designs}
           cardIndex={activeIndex}
-          keyExtractor={(design) => design.id}
+          keyExtractor={(design) => `${design.id}-${swipeCountByIndex[designs.indexOf(design)] ?? 0}`}
           renderCard={(design, index) => <DeckCard design={design} index={index} />}
-          onSwiped={(index) => onIndexChange((index + 1) % designs.length)}
+          onSwiped={handleSwiped}
           infinite
           stackSize={Math.min(designs.length, POSES.length)}
           stackSeparation={0}
