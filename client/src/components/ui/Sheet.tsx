@@ -17,6 +17,7 @@ import {
   useState,
 } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
@@ -78,6 +79,7 @@ function MountedSheet({
   const topInset = useSafeAreaInsets().top + spacing.md;
   const bottomMargin = useBottomMargin();
   const { Footer, footerHeight } = useSheetFooter(footer, isOpen);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   // The modal keeps the callbacks that it had when it began to close.
   const latest = useRef({ isOpen, onClose, onClosed, onUnmount, hasUnsavedChanges });
@@ -126,6 +128,8 @@ function MountedSheet({
       <View
         role="dialog"
         aria-modal
+        // A native View does not map `aria-modal`, and VoiceOver would reach the screen behind the sheet.
+        accessibilityViewIsModal
         aria-labelledby={titleId}
         onAccessibilityEscape={requestClose}
         style={styles.container}
@@ -200,7 +204,11 @@ function MountedSheet({
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          // The system scrolls a focused field to the scroll view's bottom edge, which the footer would cover.
+          style={isKeyboardVisible && { marginBottom: footerHeight }}
+        >
           <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.md : bottomMargin }]}>
             {header}
             {children}

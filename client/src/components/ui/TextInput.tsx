@@ -1,8 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentType, createContext, type ReactElement, type Ref, useContext } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps, StyleSheet } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  StyleSheet,
+} from 'react-native';
 
-import { colors } from '@/constants/colors';
+import { applyOpacity, colors } from '@/constants/colors';
 import { fontScaleCaps, textStyles, type TextVariant } from '@/constants/typography';
 
 export const IsInSheetContext = createContext(false);
@@ -15,6 +20,9 @@ export interface TextInputProps extends NativeTextInputProps {
 // The sheet's input forwards its ref to a native TextInput, but declares the gesture handler's wrapper type.
 const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
+// iOS derives a translucent highlight from the colour. Android draws it as given, which would hide the selected text.
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity(colors.accent, 0.35) : colors.accent;
+
 /** The unframed input. A sheet moves above the keyboard only for its own input component. */
 export function TextInput({ textVariant = 'body', style, ...props }: TextInputProps): ReactElement {
   const Input = useContext(IsInSheetContext) ? SheetTextInput : NativeTextInput;
@@ -24,7 +32,9 @@ export function TextInput({ textVariant = 'body', style, ...props }: TextInputPr
     <Input
       keyboardAppearance="dark"
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       maxFontSizeMultiplier={fontScaleCaps.body}
       // A line height moves single-line text off centre on iOS.
       style={[
