@@ -36,6 +36,7 @@ export interface DateFormat {
 const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
 const MEDIUM_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'long', day: 'numeric' };
 const LONG_DATE: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
+const HOUR: Intl.DateTimeFormatOptions = { hour: 'numeric', hourCycle: 'h12' };
 
 // Constructing an Intl.DateTimeFormat crosses into Java on Android, which is too slow for every list row.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
@@ -50,8 +51,6 @@ function formatWallClock(wallClock: WallClock, languageTag: string, options: Int
 }
 
 export function createDateFormat({ languageTag, uses24HourClock }: DateLocale): DateFormat {
-  const hourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', hourCycle: uses24HourClock ? 'h23' : 'h12' };
-
   function formatDate(instant: string, timeZone: string, options: Intl.DateTimeFormatOptions): string {
     const wallClock = toWallClock(instant, timeZone);
     const isCurrentYear = wallClock.day.slice(0, 4) === toWallClock(new Date(), timeZone).day.slice(0, 4);
@@ -60,13 +59,16 @@ export function createDateFormat({ languageTag, uses24HourClock }: DateLocale): 
 
   const formatShortDate: InstantFormatter = (instant, timeZone) => formatDate(instant, timeZone, SHORT_DATE);
   const formatLongDate: InstantFormatter = (instant, timeZone) => formatDate(instant, timeZone, LONG_DATE);
-  const formatTime: InstantFormatter = (instant, timeZone) =>
-    formatWallClock(toWallClock(instant, timeZone), languageTag, { ...hourOptions, minute: '2-digit' });
+  const formatTime: InstantFormatter = (instant, timeZone) => {
+    const wallClock = toWallClock(instant, timeZone);
+    // Hermes on Android treats `hourCycle: 'h23'` as 'h24', and would show 00:30 as 24:30.
+    return uses24HourClock ? wallClock.time : formatWallClock(wallClock, languageTag, { ...HOUR, minute: '2-digit' });
+  };
 
   const formatShortTime: InstantFormatter = (instant, timeZone) => {
     const wallClock = toWallClock(instant, timeZone);
     const omitsMinutes = !uses24HourClock && wallClock.time.endsWith(':00');
-    return omitsMinutes ? formatWallClock(wallClock, languageTag, hourOptions) : formatTime(instant, timeZone);
+    return omitsMinutes ? formatWallClock(wallClock, languageTag, HOUR) : formatTime(instant, timeZone);
   };
 
   const formatShortDateTime: InstantFormatter = (instant, timeZone) =>
