@@ -1,4 +1,4 @@
-/** Each property gives the current system setting, so read it where it is used. */
+/** The system settings. They can change while the app is in the background, so read a property where it is used. */
 export interface Locale {
   readonly languageTag: string;
   /** ISO 3166-1 alpha-2. */

@@ -8,6 +8,9 @@ export interface SavedList extends ListContent {
   id: string;
 }
 
+// On Hermes, `localeCompare` constructs a native collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator();
+
 /** Every saved list, by name. */
 export function useLists(): SavedList[] {
   const records = listStore.useRecords();
@@ -16,7 +19,7 @@ export function useLists(): SavedList[] {
       Object.values(records)
         .filter((document) => !document.isDeleted)
         .map((document) => ({ id: document.id, ...getContent(document) }))
-        .sort((first, second) => first.name.localeCompare(second.name)),
+        .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name)),
     [records],
   );
 }

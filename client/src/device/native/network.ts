@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
 
 import type { Network } from '../network';
 
@@ -8,8 +8,11 @@ export function createNativeNetwork(apiUrl: string): Network {
     fetch: (request) => fetch(request),
     createWebSocket: (url) => new WebSocket(url),
     subscribeToReconnect(listener) {
-      const subscription = addNetworkStateListener(({ isConnected }) => {
-        if (isConnected) listener();
+      let previousType: NetworkStateType | undefined;
+      // Android also emits on each change of signal strength or bandwidth. `type` is NONE while disconnected.
+      const subscription = addNetworkStateListener(({ isConnected, type }) => {
+        if (isConnected && type !== previousType) listener();
+        previousType = type;
       });
       return () => subscription.remove();
     },
