@@ -9,7 +9,7 @@ jest.mock('expo-calendar/legacy', () => ({
   getDefaultCalendarAsync: async () => ({ id: 'personal' }),
   getEventAsync: jest.fn(),
   createEventAsync: async (calendarId) => `new-in-${calendarId}`,
-  updateEventAsync: async (eventId) => eventId,
+  updateEventAsync: jest.fn(async (eventId) => eventId),
 }));
 
 const entry = { title: 'Brunch', startDate: new Date(), endDate: new Date(), timeZone: 'UTC', location: '', notes: '' };
@@ -28,6 +28,13 @@ it('reports a refused permission', async () => {
 it('updates an existing entry', async () => {
   ExpoCalendar.getEventAsync.mockResolvedValue({ id: '7' });
   expect(await nativeCalendar.saveEntry(entry, '7')).toEqual({ status: 'updated', calendarEventId: '7' });
+});
+
+it('keeps the alarms of an updated entry', async () => {
+  const alarms = [{ relativeOffset: -60 }];
+  ExpoCalendar.getEventAsync.mockResolvedValue({ id: '7', alarms });
+  await nativeCalendar.saveEntry(entry, '7');
+  expect(ExpoCalendar.updateEventAsync).toHaveBeenLastCalledWith('7', { ...entry, alarms });
 });
 
 it('creates a deleted entry again in a writable calendar', async () => {

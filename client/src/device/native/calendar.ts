@@ -14,11 +14,8 @@ async function findWritableCalendarId(): Promise<string | null> {
 }
 
 /** `getEventAsync` rejects for an entry that the user has deleted. */
-function hasEntry(calendarEventId: string): Promise<boolean> {
-  return ExpoCalendar.getEventAsync(calendarEventId).then(
-    () => true,
-    () => false,
-  );
+function findEntry(calendarEventId: string): Promise<ExpoCalendar.Event | null> {
+  return ExpoCalendar.getEventAsync(calendarEventId).catch(() => null);
 }
 
 export const nativeCalendar: Calendar = {
@@ -26,8 +23,11 @@ export const nativeCalendar: Calendar = {
     const { granted } = await ExpoCalendar.requestCalendarPermissionsAsync();
     if (!granted) return { status: 'denied' };
 
-    if (calendarEventId !== null && (await hasEntry(calendarEventId))) {
-      return { status: 'updated', calendarEventId: await ExpoCalendar.updateEventAsync(calendarEventId, entry) };
+    const existingEntry = calendarEventId === null ? null : await findEntry(calendarEventId);
+    if (existingEntry) {
+      // Both platforms delete the user's alarms unless the update repeats them.
+      const details = { ...entry, alarms: existingEntry.alarms ?? [] };
+      return { status: 'updated', calendarEventId: await ExpoCalendar.updateEventAsync(existingEntry.id, details) };
     }
 
     const calendarId = await findWritableCalendarId();
