@@ -20,7 +20,9 @@ export function createStandInServices(context: StandInContext, transport: Transp
 
   async function shareContent(content: SharedContent): Promise<ShareResult> {
     activity.sharedContents.push(content);
-    return (await systemUi.presentShareSheet(content)) ? 'shared' : 'cancelled';
+    const isShared = await systemUi.presentShareSheet(content);
+    if (settingsStore.getState().composer === 'android') return 'unconfirmed';
+    return isShared ? 'shared' : 'cancelled';
   }
 
   function openUrl(url: string): Promise<void> {

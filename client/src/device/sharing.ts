@@ -1,5 +1,8 @@
-/** `shared` means that the user chose a target app; no platform reports delivery. */
-export type ShareResult = 'shared' | 'cancelled';
+/**
+ * `shared`: the user chose a target app; no platform reports delivery.
+ * `unconfirmed`: the share sheet opened, but the platform does not report whether the user chose one.
+ */
+export type ShareResult = 'shared' | 'cancelled' | 'unconfirmed';
 
 export interface SharedFile {
   /** With its extension and without a directory. */

@@ -15,6 +15,15 @@ export interface GroupLink {
   replaceLink(): Promise<void>;
 }
 
+function confirmShared(): Promise<boolean> {
+  return confirm({
+    title: 'Did you share the link?',
+    message: 'Once it’s shared, you can follow the replies.',
+    confirmLabel: 'Yes, it’s shared',
+    cancelLabel: 'Not yet',
+  });
+}
+
 /** Null when `initialUrl` is null, as it is while the event's group link is off. */
 export function useGroupLink(eventId: string, initialUrl: string | null, messageText: string): GroupLink | null {
   const [url, setUrl] = useState(initialUrl);
@@ -33,7 +42,8 @@ export function useGroupLink(eventId: string, initialUrl: string | null, message
     async shareLink() {
       try {
         const result = await sharing.shareText(formatTextMessage({ guestName: null, text: messageText, url }));
-        if (result === 'shared') reportSentChange(eventId, { type: 'groupLinkShared' });
+        const isShared = result === 'shared' || (result === 'unconfirmed' && (await confirmShared()));
+        if (isShared) reportSentChange(eventId, { type: 'groupLinkShared' });
       } catch {
         showToast('Sharing didn’t open. Copy the link instead.', { tone: 'error' });
       }

@@ -85,7 +85,7 @@ export function useSendActions(options: SendActionOptions): SendActions {
       return composer.composeMail({ recipient: email, subject, body: formatMailBody(parts) });
     }
     return sharing.shareText(formatTextMessage(parts)).then(
-      (result) => (result === 'shared' ? 'sent' : 'cancelled'),
+      (result) => (result === 'shared' ? 'sent' : result),
       () => 'unavailable',
     );
   }

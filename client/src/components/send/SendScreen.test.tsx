@@ -155,6 +155,31 @@ describe('the host’s controls', () => {
   });
 });
 
+describe('with a share sheet that reports no result', () => {
+  beforeEach(() => setDevSettings({ composer: 'android' }));
+
+  it('asks whether a guest’s shared link went out', async () => {
+    await renderSend();
+    await pressControl('Ann Lee, Up next');
+    await pressControl('Share their link');
+    expect(screen.getByText('Did your message to Ann go out?')).toBeOnTheScreen();
+  });
+
+  it('makes the event sent when the host confirms sharing the group link', async () => {
+    const { event } = await renderSend({ groupLinkEnabled: true });
+    await pressControl('Share group link');
+    await pressControl('Yes, it’s shared');
+    expect(event.isSent).toBe(true);
+  });
+
+  it('leaves the event a draft when the host has not shared the group link', async () => {
+    const { event } = await renderSend({ groupLinkEnabled: true });
+    await pressControl('Share group link');
+    await pressControl('Not yet');
+    expect(event.isSent).toBe(false);
+  });
+});
+
 it('uploads a record made offline after a relaunch with a connection', async () => {
   const { event } = await renderSend();
   setDevSettings({ network: 'offline' });
