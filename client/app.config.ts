@@ -50,7 +50,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // The app is in English only, and its fold layouts use window coordinates, which do not mirror.
+    ['expo-localization', { supportsRTL: false }],
     'expo-mail-composer',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: CANVAS_COLOR }],
