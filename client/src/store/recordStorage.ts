@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { joinRecords, splitRecord } from './recordChunks';
+
 /** Keys are `v1/<owner>/<collection>/<id>`; the prefix is the version of the stored format. */
 const FORMAT_PREFIX = 'v1';
 const SIGNED_OUT_OWNER = 'local';
@@ -18,9 +20,9 @@ export async function openOwnerStorage(accountId: string | null): Promise<Collec
   await flushWrites();
   const prefix = getOwnerPrefix(accountId);
   const collections: Collections = {};
-  for (const [key, json] of await AsyncStorage.multiGet(await listKeys(prefix))) {
+  for (const [key, json] of joinRecords(await AsyncStorage.multiGet(await listKeys(prefix)))) {
     const [collection = '', ...idParts] = key.slice(prefix.length).split('/');
-    if (json !== null) (collections[collection] ??= {})[idParts.join('/')] = JSON.parse(json);
+    (collections[collection] ??= {})[idParts.join('/')] = JSON.parse(json);
   }
   useStorageStore.setState({ ownerPrefix: prefix });
   return collections;
@@ -62,7 +64,8 @@ async function writeQueuedRecords(): Promise<void> {
   const updates = batch.filter(([, value]) => value !== null);
   const deletedKeys = batch.filter(([, value]) => value === null).map(([key]) => key);
   try {
-    if (updates.length > 0) await AsyncStorage.multiSet(updates.map(([key, value]) => [key, JSON.stringify(value)]));
+    if (updates.length > 0)
+      await AsyncStorage.multiSet(updates.flatMap(([key, value]) => splitRecord(key, JSON.stringify(value))));
     if (deletedKeys.length > 0) await AsyncStorage.multiRemove(deletedKeys);
   } catch {
     useStorageStore.setState({ hasWriteFailed: true });
