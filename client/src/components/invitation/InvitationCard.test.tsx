@@ -2,6 +2,7 @@ import { MARKERS } from '@festoon/scenes/catalog';
 import { act, render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import LottieView from 'lottie-react-native';
+import { Platform } from 'react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import { getDesign } from '@/lib/catalog';
@@ -32,7 +33,8 @@ describe('InvitationCard', () => {
     expect(play).toHaveBeenCalledWith(MARKERS.loop.startFrame, MARKERS.loop.endFrame);
   });
 
-  it('shows a cached scene, which sends no load event', () => {
+  it('shows a cached scene on iOS, which sends no load event', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     jest.useFakeTimers();
     render(card());
     act(() => jest.advanceTimersByTime(500));

@@ -17,7 +17,7 @@ export const ScenePlayer = memo(function ScenePlayer({ designId }: { designId: s
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const startIntro = useCallback(() => {
-    // A recycled native view still has the frame range of its previous use.
+    // A recycled iOS view still has the frame range of its previous use.
     lottieRef.current?.play(MARKERS.intro.startFrame, MARKERS.loop.endFrame);
     setPhase('intro');
     clearTimeout(timerRef.current);
@@ -28,10 +28,10 @@ export const ScenePlayer = memo(function ScenePlayer({ designId }: { designId: s
     }, INTRO_DURATION_MS);
   }, []);
 
-  // A native view loads a cached scene before it has an event emitter, and a recycled view does not load it again.
-  // Neither calls `onAnimationLoaded`.
+  // On iOS a new view loads a cached scene before it has an event emitter, and a recycled view does not load it
+  // again. Neither calls `onAnimationLoaded`.
   useEffect(() => {
-    if (Platform.OS !== 'web') timerRef.current = setTimeout(startIntro, LOAD_EVENT_TIMEOUT_MS);
+    if (Platform.OS === 'ios') timerRef.current = setTimeout(startIntro, LOAD_EVENT_TIMEOUT_MS);
     return () => clearTimeout(timerRef.current);
   }, [startIntro]);
 
