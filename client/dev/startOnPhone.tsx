@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { DateTimePickerHost } from '@/components/DateTimePickerHost';
+import { DateTimePickerHost } from '@/components/app/DateTimePickerHost';
 import { createNativeServices } from '@/device/native/createNativeServices';
 import { registerApp } from '@/registerApp';
 

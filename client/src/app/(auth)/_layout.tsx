@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useSignInRequestSettlement } from '@/hooks/useAuthFlow';
+import { useSignInRequestSettlement } from '@/hooks/account/useAuthFlow';
 
 export default function AuthFlowLayout(): ReactElement {
   useSignInRequestSettlement();

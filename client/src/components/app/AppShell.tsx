@@ -23,7 +23,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
 import { Toast } from '@/components/ui/Toast';
 import { colors } from '@/constants/colors';
-import { useUnfinishedPurchase } from '@/hooks/useUnfinishedPurchase';
+import { useUnfinishedPurchase } from '@/hooks/unlock/useUnfinishedPurchase';
 import { useNetworkStore } from '@/store/network';
 
 import { BackgroundTasks } from './BackgroundTasks';

@@ -7,14 +7,14 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardArtwork } from '@/components/invitation/CardArtwork';
-import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useCloseAuthFlow } from '@/hooks/useAuthFlow';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useCloseAuthFlow } from '@/hooks/account/useAuthFlow';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 
 interface AuthLayoutProps {
   title: string;

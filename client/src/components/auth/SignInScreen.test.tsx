@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { requestSignIn } from '@/hooks/requestSignIn';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
 import { useSessionStore } from '@/store/session';
 import { setDevSettings } from '@test/device';
 import { pressButton, typeText } from '@test/editor';
 import { connectFakeApi, FakeError, TEST_PASSWORD } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { act, screen } from '@testing-library/react-native';
 
 const MAGIC_CODE = '048213';
 

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import { useDateFormat } from '@/hooks/useDateFormat';
-import { useDateSuggestions, type DateSuggestion } from '@/hooks/useDateSuggestions';
+import { useDateSuggestions, type DateSuggestion } from '@/hooks/editor/useDateSuggestions';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import type { Schedule } from '@/lib/dates/schedule';
 import { editEvent } from '@/store/events';
 

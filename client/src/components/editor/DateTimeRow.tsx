@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 
 interface DateTimeRowProps {
   title: string;

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
 import { limits } from '@/constants/limits';
 import { sizes, spacing } from '@/constants/spacing';
-import type { DishEditor } from '@/hooks/useDishEditor';
+import type { DishEditor } from '@/hooks/editor/useDishEditor';
 
 interface DishRowProps {
   dish: Dish;

@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { limits } from '@/constants/limits';
 import { spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import type { DishEditor } from '@/hooks/useDishEditor';
+import type { DishEditor } from '@/hooks/editor/useDishEditor';
 import { getDishNameError, hasDishNamed } from '@/lib/editor/eventErrors';
 import { formatCount } from '@/lib/text';
 

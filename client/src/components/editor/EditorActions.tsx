@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/spacing';
-import { useEditorActions, type EditorActions } from '@/hooks/useEditorActions';
+import { useEditorActions, type EditorActions } from '@/hooks/editor/useEditorActions';
 
 interface EditorFooterProps {
   eventId: string;

@@ -6,8 +6,8 @@ import { EventFlowHeader } from '@/components/invitation/EventFlowHeader';
 import { FlowProgress } from '@/components/invitation/FlowProgress';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/spacing';
+import { useEventMetadata } from '@/hooks/events/useEvent';
 import { goBack } from '@/hooks/navigation';
-import { useEventMetadata } from '@/hooks/useEvent';
 
 import { CompactEditorActions } from './EditorActions';
 import { SaveStatus } from './SaveStatus';

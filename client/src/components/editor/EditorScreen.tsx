@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { MissingEventScreen } from '@/components/events/MissingEventScreen';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { PreviewPane } from '@/components/preview/PreviewPane';
 import { PreviewSheet } from '@/components/preview/PreviewSheet';
 import { Screen } from '@/components/ui/Screen';
 import { sizes } from '@/constants/spacing';
-import { useEventOccasion } from '@/hooks/useEventOccasion';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { useEventOccasion } from '@/hooks/events/useEventOccasion';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 import { getEditorLayout } from '@/lib/editor/editorLayout';
 
 import { EditorFooter } from './EditorActions';
 import { EditorForm } from './EditorForm';
 import { EditorHeader } from './EditorHeader';
 import { EditorPanes } from './EditorPanes';
-import { MissingEventScreen } from './MissingEventScreen';
 
 export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
   const occasion = useEventOccasion(eventId);

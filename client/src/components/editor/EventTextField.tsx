@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { TEXT_FIELDS, type TextFieldName } from '@/lib/editor/eventErrors';
 import { editEvent } from '@/store/events';
 

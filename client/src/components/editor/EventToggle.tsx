@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { ToggleRow } from '@/components/ui/Toggle';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { editEvent } from '@/store/events';
 
 interface EventToggleProps {

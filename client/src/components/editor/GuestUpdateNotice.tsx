@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { offerGuestUpdate } from '@/hooks/offerGuestUpdate';
+import { offerGuestUpdate } from '@/hooks/editor/offerGuestUpdate';
 import { guestUpdateStore } from '@/store/guestUpdates';
 
 /** Keeps "Tell your guests" within reach when a change of time or place was saved without a connection. */

@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { sizes, spacing } from '@/constants/spacing';
-import { useEventSelector } from '@/hooks/useEvent';
-import { usePlaceSuggestions } from '@/hooks/usePlaceSuggestions';
+import { usePlaceSuggestions } from '@/hooks/editor/usePlaceSuggestions';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { editEvent } from '@/store/events';
 
 import { EventTextField } from './EventTextField';

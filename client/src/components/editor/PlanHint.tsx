@@ -5,9 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
 import { spacing } from '@/constants/spacing';
-import { requestUnlock } from '@/hooks/requestUnlock';
-import { useAccount } from '@/hooks/useAccount';
-import { useEventMetadata } from '@/hooks/useEvent';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useEventMetadata } from '@/hooks/events/useEvent';
+import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import { eventStore } from '@/store/events';
 import { useSessionStore } from '@/store/session';
 

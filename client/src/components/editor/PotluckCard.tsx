@@ -6,8 +6,8 @@ import type { Dish } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { useDishEditor } from '@/hooks/useDishEditor';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useDishEditor } from '@/hooks/editor/useDishEditor';
+import { useEventSelector } from '@/hooks/events/useEvent';
 
 import { DishRow } from './DishRow';
 import { DishSheet } from './DishSheet';

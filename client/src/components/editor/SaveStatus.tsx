@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useSyncState } from '@/hooks/sync/useSyncState';
 import { eventStore, isUntouchedDraft } from '@/store/events';
 
 interface SaveStatusProps {

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { getDeviceServices } from '@/device/services';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import type { Schedule } from '@/lib/dates/schedule';
 import { findTimeZoneOption, formatOffset, searchTimeZones, type TimeZoneOption } from '@/lib/dates/timeZones';
 

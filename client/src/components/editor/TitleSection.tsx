@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { openDesignPicker } from '@/hooks/eventFlowNavigation';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
+import { openDesignPicker } from '@/hooks/navigation';
 import type { TitleLayout } from '@/lib/editor/editorLayout';
 
 import { EventTextField } from './EventTextField';

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { editEvent, getEventFields } from '@/store/events';
 
 interface WordingSuggestionsProps {

@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { sizes, spacing } from '@/constants/spacing';
-import { openReplies } from '@/hooks/eventNavigation';
-import { useReplies } from '@/hooks/useReplies';
+import { openReplies } from '@/hooks/navigation';
+import { useReplies } from '@/hooks/replies/useReplies';
 import type { EventListing } from '@/lib/events/eventListing';
 import { formatCount, joinWords } from '@/lib/text';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getDesign, getOccasion } from '@/lib/catalog';
 import { describeMissingDetails, getEventTitle } from '@/lib/events/eventText';
 

@@ -9,10 +9,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GuestUpdateNotice } from '@/components/editor/GuestUpdateNotice';
-import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
-import { ButtonPair } from '@/components/guests/ButtonPair';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,10 +20,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
-import { openEventScreen, openReplies } from '@/hooks/eventNavigation';
-import { goBack } from '@/hooks/navigation';
-import { useEventListing } from '@/hooks/useEventListings';
-import { useEventSheets } from '@/hooks/useEventSheets';
+import { useEventListing } from '@/hooks/events/useEventListings';
+import { useEventSheets } from '@/hooks/events/useEventSheets';
+import { goBack, openEventScreen, openReplies } from '@/hooks/navigation';
 import { getOccasion } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 import { formatCount } from '@/lib/text';
@@ -33,6 +31,7 @@ import { AttendeeList } from './AttendeeList';
 import { EventProgress } from './EventProgress';
 import { EventSheets } from './EventSheets';
 import { EventSummary } from './EventSummary';
+import { MissingEventScreen } from './MissingEventScreen';
 
 export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElement {
   const event = useEventListing(eventId);

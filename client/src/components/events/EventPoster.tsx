@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getDesign, getOccasion } from '@/lib/catalog';
 import { formatRelativeDay } from '@/lib/dates/dateFormat';
 import { getEventTitle } from '@/lib/events/eventText';

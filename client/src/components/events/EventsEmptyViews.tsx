@@ -10,8 +10,8 @@ import { CardFan, FAN_ASPECT_RATIO } from '@/components/invitation/CardFan';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { openOccasionPicker } from '@/hooks/eventNavigation';
-import type { EventGroup } from '@/hooks/useEventsTab';
+import type { EventGroup } from '@/hooks/events/useEventsTab';
+import { openOccasionPicker } from '@/hooks/navigation';
 import { getFittingWidth } from '@/lib/layout';
 
 import { POSTER_ASPECT_RATIO } from './EventPoster';

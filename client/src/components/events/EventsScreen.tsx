@@ -14,18 +14,18 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { sizes, spacing } from '@/constants/spacing';
-import { openEvent, openOccasionPicker } from '@/hooks/eventNavigation';
-import { requestSignIn } from '@/hooks/requestSignIn';
-import { useEventSheets } from '@/hooks/useEventSheets';
-import { useEventsTab, type EventGroup } from '@/hooks/useEventsTab';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { useEventSheets } from '@/hooks/events/useEventSheets';
+import { useEventsTab, type EventGroup } from '@/hooks/events/useEventsTab';
+import { openEvent, openOccasionPicker } from '@/hooks/navigation';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { getDesign, getOccasion } from '@/lib/catalog';
 import { useIsSessionExpired } from '@/store/session';
 import { refreshAll } from '@/sync/syncLoop';
 
 import { EventGrid } from './EventGrid';
-import { EventSheets } from './EventSheets';
 import { EMPTY_FAN_DESIGN_ID, EmptyGroupView, EventsSkeleton, NoEventsView } from './EventsEmptyViews';
+import { EventSheets } from './EventSheets';
 
 const GROUP_LABELS: [EventGroup, string][] = [
   ['upcoming', 'Upcoming'],

@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
-import { openEventScreen } from '@/hooks/eventNavigation';
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { openEventScreen } from '@/hooks/navigation';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getDesign, getOccasion } from '@/lib/catalog';
 import { getEventTitle } from '@/lib/events/eventText';
 

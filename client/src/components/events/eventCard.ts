@@ -1,4 +1,4 @@
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getOccasion } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getEventTitle } from '@/lib/events/eventText';

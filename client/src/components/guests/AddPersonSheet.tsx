@@ -1,15 +1,15 @@
 import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetAutoFocus } from '@/components/ui/SheetAutoFocus';
 import { addPeople, requiresUnlock } from '@/hooks/guests/peopleActions';
 import { EMPTY_PERSON_INPUT, usePersonForm } from '@/hooks/guests/usePersonForm';
 import type { Person } from '@/lib/guests/person';
 import type { PeopleTarget } from '@/store/people';
 
-import { ButtonPair } from './ButtonPair';
 import { PersonFields } from './PersonFields';
-import { SheetAutoFocus } from './SheetAutoFocus';
 
 interface AddPersonSheetProps {
   target: PeopleTarget;

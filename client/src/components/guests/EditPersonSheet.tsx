@@ -1,12 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useRef } from 'react';
 
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Sheet } from '@/components/ui/Sheet';
 import { removePerson, savePerson } from '@/hooks/guests/peopleActions';
 import { toPersonInput, usePersonForm } from '@/hooks/guests/usePersonForm';
 import type { PeopleTarget, StoredPerson } from '@/store/people';
 
-import { ButtonPair } from './ButtonPair';
 import { PersonFields } from './PersonFields';
 
 interface EditPersonSheetProps {

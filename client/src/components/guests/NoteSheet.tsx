@@ -3,16 +3,15 @@ import type { TextInput } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetAutoFocus } from '@/components/ui/SheetAutoFocus';
 import { TextField } from '@/components/ui/TextField';
 import { limits } from '@/constants/limits';
 import { getFirstName } from '@/lib/guests/format';
 import { getLengthError } from '@/lib/text';
 import { updatePerson, type PeopleTarget, type StoredPerson } from '@/store/people';
 import { showToast } from '@/store/toast';
-
-import { ButtonPair } from './ButtonPair';
-import { SheetAutoFocus } from './SheetAutoFocus';
 
 interface NoteSheetProps {
   target: PeopleTarget;

@@ -9,8 +9,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/spacing';
-import { useSheetValue } from '@/hooks/guests/useSheetValue';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/ui/useSearch';
+import { useSheetValue } from '@/hooks/ui/useSheetValue';
 import { getPersonSearchText } from '@/lib/search';
 import type { PeopleTarget, StoredPerson } from '@/store/people';
 

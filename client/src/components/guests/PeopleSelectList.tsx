@@ -12,8 +12,8 @@ import { IsInSheetContext } from '@/components/ui/TextInput';
 import { TextLink } from '@/components/ui/TextLink';
 import { sizes, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import { useSearch } from '@/hooks/useSearch';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useSearch } from '@/hooks/ui/useSearch';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import type { Person } from '@/lib/guests/person';
 import { getPersonSearchText } from '@/lib/search';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { LiveCard } from '@/components/invitation/LiveCard';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Screen } from '@/components/ui/Screen';
-import { useEventSelector } from '@/hooks/useEvent';
-import { useFoldInset } from '@/hooks/useFoldInset';
+import { useEventSelector } from '@/hooks/events/useEvent';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
 import { getOccasion } from '@/lib/catalog';
 import type { PeopleTarget } from '@/store/people';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { Pressable } from '@/components/ui/Pressable';
 import { sizes, spacing } from '@/constants/spacing';
-import { openEventScreen } from '@/hooks/eventNavigation';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
+import { openEventScreen } from '@/hooks/navigation';
 import { getDesign } from '@/lib/catalog';
 import { getEventTitle } from '@/lib/events/eventText';
 

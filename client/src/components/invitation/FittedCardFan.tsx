@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 import { getFittingWidth } from '@/lib/layout';
 
 import { CardFan, FAN_ASPECT_RATIO } from './CardFan';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
-import { openDesignPicker, returnToStep } from '@/hooks/eventFlowNavigation';
+import { openDesignPicker, returnToStep } from '@/hooks/navigation';
 
 export type FlowStep = 'details' | 'guests' | 'send';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useDateFormat } from '@/hooks/useDateFormat';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getDesign } from '@/lib/catalog';
 import { getEventTitle } from '@/lib/events/eventText';
 

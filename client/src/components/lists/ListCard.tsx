@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { formatPeopleCount } from '@/hooks/guests/peopleActions';
-import type { SavedList } from '@/hooks/useLists';
+import type { SavedList } from '@/hooks/guests/useLists';
 import { summarizeNames } from '@/lib/guests/format';
 
 import { ListSyncStatus, useListSyncAppearance } from './ListSyncStatus';

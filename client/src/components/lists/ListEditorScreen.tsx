@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { confirmAndDeleteList, duplicateList } from '@/hooks/guests/listActions';
 import { formatPeopleCount } from '@/hooks/guests/peopleActions';
-import { useSheetValue } from '@/hooks/guests/useSheetValue';
-import { useList } from '@/hooks/useLists';
+import { useList } from '@/hooks/guests/useLists';
+import { useSheetValue } from '@/hooks/ui/useSheetValue';
 import { editList, listStore } from '@/store/lists';
 import type { PeopleTarget } from '@/store/people';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { SheetAutoFocus } from '@/components/guests/SheetAutoFocus';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { SheetAutoFocus } from '@/components/ui/SheetAutoFocus';
 import { TextField } from '@/components/ui/TextField';
 import { limits } from '@/constants/limits';
 import { useListNameField } from '@/hooks/guests/useListNameField';

@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useSyncState } from '@/hooks/sync/useSyncState';
 import type { SyncStatus } from '@/lib/sync/syncStatus';
 import { listStore } from '@/store/lists';
 import { useSessionStore } from '@/store/session';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 import { openList } from '@/hooks/guests/listActions';
-import { useLists } from '@/hooks/useLists';
+import { useLists } from '@/hooks/guests/useLists';
 
 import { ListCard } from './ListCard';
 import { ListsView } from './ListsView';

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { saveNewList } from '@/hooks/guests/listActions';
 import { addPeople, formatPeopleCount } from '@/hooks/guests/peopleActions';
-import { useLists } from '@/hooks/useLists';
+import { useLists } from '@/hooks/guests/useLists';
 import { formatCount } from '@/lib/text';
 import { showToast } from '@/store/toast';
 

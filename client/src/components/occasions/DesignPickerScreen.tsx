@@ -13,11 +13,11 @@ import { Screen } from '@/components/ui/Screen';
 import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { sizes, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import { useDesignChoice } from '@/hooks/useDesignChoice';
-import { useDesignSample } from '@/hooks/useDesignSample';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useDesignChoice } from '@/hooks/editor/useDesignChoice';
+import { useDesignSample } from '@/hooks/editor/useDesignSample';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import { getCoverDesign } from '@/lib/catalog';
 import { getFittingWidth } from '@/lib/layout';
 

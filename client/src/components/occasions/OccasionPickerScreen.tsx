@@ -14,8 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/spacing';
-import { useEventListings } from '@/hooks/useEventListings';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { useEventListings } from '@/hooks/events/useEventListings';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 import { searchOccasions } from '@/lib/catalog';
 import { getGridLayout } from '@/lib/layout';
 

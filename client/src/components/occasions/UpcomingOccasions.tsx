@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import { useDateFormat } from '@/hooks/useDateFormat';
-import { useNow } from '@/hooks/useNow';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { getUpcomingOccasions } from '@/lib/catalog';
 import { toWallClock } from '@/lib/dates/wallClock';
 

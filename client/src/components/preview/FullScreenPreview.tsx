@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MissingEventScreen } from '@/components/editor/MissingEventScreen';
+import { MissingEventScreen } from '@/components/events/MissingEventScreen';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { sizes, spacing } from '@/constants/spacing';
-import { useEventOccasion } from '@/hooks/useEventOccasion';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { useEventOccasion } from '@/hooks/events/useEventOccasion';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 
 import { PreviewButtons } from './PreviewButtons';
 import { ScrollingPreview } from './ScrollingPreview';

@@ -10,8 +10,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import { useDateFormat } from '@/hooks/useDateFormat';
-import { useEventFields } from '@/hooks/useEvent';
+import { useEventFields } from '@/hooks/events/useEvent';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getTimeZoneName } from '@/lib/dates/timeZones';
 import { getEventTitle } from '@/lib/events/eventText';
 

@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { openEventScreen } from '@/hooks/eventNavigation';
+import { openEventScreen } from '@/hooks/navigation';
 
 import { PreviewButtons } from './PreviewButtons';
 import { ScrollingPreview } from './ScrollingPreview';

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Sheet } from '@/components/ui/Sheet';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { openEventScreen } from '@/hooks/eventNavigation';
+import { openEventScreen } from '@/hooks/navigation';
 import { getPreviewLayout } from '@/lib/editor/previewLayout';
 
 import { InvitationPreview } from './InvitationPreview';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 import { getPreviewLayout, type PreviewFold } from '@/lib/editor/previewLayout';
 
 import { InvitationPreview } from './InvitationPreview';

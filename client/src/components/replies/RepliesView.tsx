@@ -9,11 +9,11 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
-import { useSheetValue } from '@/hooks/guests/useSheetValue';
 import { useReplyList } from '@/hooks/replies/useReplyList';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useSheetValue } from '@/hooks/ui/useSheetValue';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import type { EventListing } from '@/lib/events/eventListing';
 import { formatCount } from '@/lib/text';
 

@@ -8,9 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Replies } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { spacing } from '@/constants/spacing';
-import { openEventScreen } from '@/hooks/eventNavigation';
+import { openEventScreen, openSend } from '@/hooks/navigation';
 import { exportGuestList } from '@/hooks/replies/eventActions';
-import { openSend } from '@/hooks/sendNavigation';
 import type { EventListing } from '@/lib/events/eventListing';
 import { formatCount } from '@/lib/text';
 

@@ -10,7 +10,7 @@ import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps, textStyles } from '@/constants/typography';
 import type { Fold } from '@/device/posture';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getEventTitle } from '@/lib/events/eventText';
 

@@ -13,9 +13,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useNow } from '@/hooks/useNow';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getFirstName } from '@/lib/guests/format';
 import { sortByNewestReply } from '@/lib/replies/replyText';
 

@@ -9,7 +9,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import type { Reuse } from '@/hooks/useReuse';
+import type { Reuse } from '@/hooks/events/useReuse';
 import type { ReuseAudience } from '@/lib/events/reuseGuests';
 import { formatCount } from '@/lib/text';
 

@@ -5,7 +5,7 @@ import { PeopleSelectList } from '@/components/guests/PeopleSelectList';
 import { StatusBadge } from '@/components/replies/StatusBadge';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Reuse } from '@/hooks/useReuse';
+import type { Reuse } from '@/hooks/events/useReuse';
 import { formatCount } from '@/lib/text';
 
 interface GuestChoiceSheetProps {

@@ -13,7 +13,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import type { GroupLink } from '@/hooks/useGroupLink';
+import type { GroupLink } from '@/hooks/send/useGroupLink';
 
 export function GroupLinkCard({ groupLink }: { groupLink: GroupLink }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);

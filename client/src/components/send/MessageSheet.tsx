@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
-import type { SendMessage } from '@/hooks/useSendMessage';
+import type { SendMessage } from '@/hooks/send/useSendMessage';
 import { getLengthError } from '@/lib/text';
 
 interface MessageSheetProps {

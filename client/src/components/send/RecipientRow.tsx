@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import type { RecipientState } from '@/hooks/useSendProgress';
+import type { RecipientState } from '@/hooks/send/useSendProgress';
 import { formatContact } from '@/lib/guests/format';
 import type { Channel, Recipient } from '@/lib/send/recipients';
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { getDeviceServices } from '@/device/services';
-import type { SendActions } from '@/hooks/useSendActions';
+import type { SendActions } from '@/hooks/send/useSendActions';
 import { formatContact } from '@/lib/guests/format';
 import { getAttemptGuestIds, type SendKind, type SendQueue } from '@/lib/send/queue';
 import { getComposerChannels, type Recipient } from '@/lib/send/recipients';

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { returnToStep } from '@/hooks/eventFlowNavigation';
-import { goBack } from '@/hooks/navigation';
-import { deleteCancelledEvent } from '@/hooks/sendNavigation';
+import { goBack, returnToStep } from '@/hooks/navigation';
+import { deleteCancelledEvent } from '@/hooks/send/deleteCancelledEvent';
 import type { QueueKey } from '@/store/sendQueues';
 
 import { SendFrame } from './SendFrame';

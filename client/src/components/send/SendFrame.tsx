@@ -4,7 +4,7 @@ import { EventFlowHeader } from '@/components/invitation/EventFlowHeader';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useEventSelector } from '@/hooks/useEvent';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { getOccasion } from '@/lib/catalog';
 import type { QueueKey } from '@/store/sendQueues';
 

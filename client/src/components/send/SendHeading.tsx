@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/spacing';
-import type { SendProgress } from '@/hooks/useSendProgress';
+import type { SendProgress } from '@/hooks/send/useSendProgress';
 import type { SendKind } from '@/lib/send/queue';
 import { formatCount } from '@/lib/text';
 

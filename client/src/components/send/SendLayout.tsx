@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextLink } from '@/components/ui/TextLink';
 import { sizes, spacing } from '@/constants/spacing';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import { getVisibleRange, type Recipient } from '@/lib/send/recipients';
 import type { QueueKey } from '@/store/sendQueues';
 

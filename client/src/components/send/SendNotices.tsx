@@ -2,7 +2,7 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { returnToStep } from '@/hooks/eventFlowNavigation';
+import { returnToStep } from '@/hooks/navigation';
 import { eventStore } from '@/store/events';
 
 interface SendNoticesProps {

@@ -9,9 +9,8 @@ import type { ReactElement } from 'react';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { limits } from '@/constants/limits';
-import { returnToStep } from '@/hooks/eventFlowNavigation';
-import { openReplies } from '@/hooks/eventNavigation';
-import type { SendObstacle } from '@/hooks/useSendPreparation';
+import { openReplies, returnToStep } from '@/hooks/navigation';
+import type { SendObstacle } from '@/hooks/send/useSendPreparation';
 
 interface SendObstacleViewProps {
   eventId: string;

@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { openSend } from '@/hooks/navigation';
 import { device, setDevSettings } from '@test/device';
 import { fillFields, pressControl } from '@test/guests';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { ANN, BO, renderSend } from '@test/sendScreen';
-
-import { openSend } from '@/hooks/sendNavigation';
+import { act, screen } from '@testing-library/react-native';
 
 const getSentNames = (event) => event.guests.filter(({ id }) => event.progress[id]?.sentAt).map(({ name }) => name);
 const getButton = (name) => screen.getByRole('button', { name });

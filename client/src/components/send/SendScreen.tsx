@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useSendPreparation } from '@/hooks/useSendPreparation';
+import { useSendPreparation } from '@/hooks/send/useSendPreparation';
 import { getSavedContent } from '@/lib/sync/document';
 import { eventStore } from '@/store/events';
 import type { QueueKey } from '@/store/sendQueues';

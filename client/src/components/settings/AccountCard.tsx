@@ -9,9 +9,9 @@ import { Logo } from '@/components/ui/Logo';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/spacing';
-import { requestSignIn } from '@/hooks/requestSignIn';
-import { useAccount } from '@/hooks/useAccount';
-import { resendVerification, useAccountAction } from '@/hooks/useAccountActions';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { useAccount } from '@/hooks/account/useAccount';
+import { resendVerification, useAccountAction } from '@/hooks/account/useAccountActions';
 import { useIsSessionExpired, useSessionStore } from '@/store/session';
 
 export function AccountCard(): ReactElement {

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { limits } from '@/constants/limits';
-import { requestUnlock } from '@/hooks/requestUnlock';
-import { useAccount } from '@/hooks/useAccount';
-import { describePurchaseProblem, usePurchase } from '@/hooks/usePurchase';
+import { useAccount } from '@/hooks/account/useAccount';
+import { requestUnlock } from '@/hooks/unlock/requestUnlock';
+import { describePurchaseProblem, usePurchase } from '@/hooks/unlock/usePurchase';
 import { useIsSignedIn } from '@/store/session';
 import { showToast } from '@/store/toast';
 

@@ -12,14 +12,14 @@ import { StyleSheet } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/spacing';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import {
   confirmAndDeleteAccount,
   confirmAndSignOut,
   openPrivacyPage,
   useAccountAction,
-} from '@/hooks/useAccountActions';
-import { useLists } from '@/hooks/useLists';
+} from '@/hooks/account/useAccountActions';
+import { useLists } from '@/hooks/guests/useLists';
 import { useIsSignedIn, useSessionStore } from '@/store/session';
 
 import { AccountCard } from './AccountCard';

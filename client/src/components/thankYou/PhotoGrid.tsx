@@ -14,8 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { limits } from '@/constants/limits';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import type { ThankYouPhotos } from '@/hooks/useThankYouPhotos';
+import type { ThankYouPhotos } from '@/hooks/thankYou/useThankYouPhotos';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 import { getNearestTileIndex, getTileFrame } from '@/lib/photoGrid';
 
 import { PhotoTile } from './PhotoTile';

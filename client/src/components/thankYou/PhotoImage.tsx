@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, shadows } from '@/constants/colors';
 import { motion } from '@/constants/motion';
 import { radii } from '@/constants/spacing';
-import type { CardPhoto } from '@/hooks/useThankYouPhotos';
+import type { CardPhoto } from '@/hooks/thankYou/useThankYouPhotos';
 
 /** Cached in memory only, so that no photo stays on the device after sign-out. */
 export function PhotoImage({ photo: { uri, token } }: { photo: CardPhoto }): ReactElement {

@@ -13,7 +13,7 @@ import { colors } from '@/constants/colors';
 import { motion } from '@/constants/motion';
 import { radii, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
-import type { CardPhoto } from '@/hooks/useThankYouPhotos';
+import type { CardPhoto } from '@/hooks/thankYou/useThankYouPhotos';
 import type { Frame } from '@/lib/photoGrid';
 
 import { PhotoImage } from './PhotoImage';

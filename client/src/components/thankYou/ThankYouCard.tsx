@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { InvitationCard } from '@/components/invitation/InvitationCard';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { shadows } from '@/constants/colors';
-import { useDateFormat } from '@/hooks/useDateFormat';
-import type { CardPhoto } from '@/hooks/useThankYouPhotos';
+import type { CardPhoto } from '@/hooks/thankYou/useThankYouPhotos';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { getDesign } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getEventTitle } from '@/lib/events/eventText';

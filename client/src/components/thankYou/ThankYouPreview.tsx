@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/spacing';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import type { CardPhoto } from '@/hooks/useThankYouPhotos';
+import type { CardPhoto } from '@/hooks/thankYou/useThankYouPhotos';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getFirstName } from '@/lib/guests/format';
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { useFoldInset } from '@/hooks/useFoldInset';
-import { useBottomMargin, useTabBarInset } from '@/hooks/useTabBarInset';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
+import { useBottomMargin, useTabBarInset } from '@/hooks/ui/useTabBarInset';
 
 import { Logo } from './Logo';
 

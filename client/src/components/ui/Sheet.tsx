@@ -22,8 +22,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useFoldInset } from '@/hooks/useFoldInset';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import { confirm } from '@/store/confirm';
 
 import { Text } from './Text';

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
-import { useFoldInset } from '@/hooks/useFoldInset';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';

@@ -8,8 +8,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { colors, shadows } from '@/constants/colors';
 import { motion } from '@/constants/motion';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useFoldInset } from '@/hooks/useFoldInset';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { hideToast, useToastStore } from '@/store/toast';
 
 import { FadeIn } from './FadeIn';

@@ -5,8 +5,8 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 
 /**
  * Returns the sheet's `footerComponent` and its height. A new component would remount the footer on every render and

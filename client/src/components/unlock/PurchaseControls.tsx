@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
 import { spacing } from '@/constants/spacing';
-import { describePurchaseProblem, usePurchase } from '@/hooks/usePurchase';
-import { useStorePrice } from '@/hooks/useUnlockScreen';
+import { describePurchaseProblem, usePurchase } from '@/hooks/unlock/usePurchase';
+import { useStorePrice } from '@/hooks/unlock/useUnlockScreen';
 
 export function PurchaseControls({ onChooseGuests }: { onChooseGuests?: () => void }): ReactElement {
   const { price, reloadPrice } = useStorePrice();

@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { requestUnlock } from '@/hooks/requestUnlock';
+import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import type { UnlockReason } from '@/lib/unlockMessages';
 import { device, setDevSettings } from '@test/device';
 import { pressButton, typeText } from '@test/editor';
 import { connectFakeApi, FakeError, signInToFakeApi, TEST_PASSWORD } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { act, screen } from '@testing-library/react-native';
 
 const BUY_LABEL = 'Unlock All for $9.99';
 

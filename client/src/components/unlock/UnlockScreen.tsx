@@ -9,10 +9,10 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
+import { useAccount } from '@/hooks/account/useAccount';
 import { goBack } from '@/hooks/navigation';
-import { useAccount } from '@/hooks/useAccount';
-import { useFoldInset } from '@/hooks/useFoldInset';
-import { useUnlockRequest } from '@/hooks/useUnlockScreen';
+import { useFoldInset } from '@/hooks/ui/useFoldInset';
+import { useUnlockRequest } from '@/hooks/unlock/useUnlockScreen';
 import { getOccasion } from '@/lib/catalog';
 import { describeUnlockReason } from '@/lib/unlockMessages';
 

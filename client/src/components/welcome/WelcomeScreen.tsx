@@ -11,9 +11,9 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { requestSignIn } from '@/hooks/requestSignIn';
-import { useLayoutMode } from '@/hooks/useLayoutMode';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 import { getOccasion } from '@/lib/catalog';
 
 const MIN_FAN_HEIGHT = 120;

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import type { Guest } from '@/api/types';
-import { useEventMetadata } from '@/hooks/useEvent';
+import { useEventMetadata } from '@/hooks/events/useEvent';
 import { editGuests } from '@/store/guests';
 import { createRecordStore } from '@/store/recordStore';
 import { showToast } from '@/store/toast';

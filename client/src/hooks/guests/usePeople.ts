@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useEventSelector } from '@/hooks/useEvent';
-import { useGuests } from '@/hooks/useGuests';
-import { useList } from '@/hooks/useLists';
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { createDuplicateMatcher, type Person } from '@/lib/guests/person';
 import type { PeopleTarget } from '@/store/people';
+
+import { useGuests } from './useGuests';
+import { useList } from './useLists';
 
 export type AddMethod = 'contacts' | 'paste' | 'lists';
 

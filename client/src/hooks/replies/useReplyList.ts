@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { GuestReply, GuestStatus } from '@/api/types';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/ui/useSearch';
 import { getReplySearchText, sortByNewestReply } from '@/lib/replies/replyText';
 
 /** On a phone the list starts short, so that the dishes and the reminders below it are in reach. */

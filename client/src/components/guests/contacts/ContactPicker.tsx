@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { getDeviceServices } from '@/device/services';
 import { getAlreadyAddedLabel, useIsAlreadyAdded } from '@/hooks/guests/usePeople';
 import { toPersonInput } from '@/hooks/guests/usePersonForm';
-import { useSheetValue } from '@/hooks/guests/useSheetValue';
+import { useSheetValue } from '@/hooks/ui/useSheetValue';
 import { getContactOptions, type ContactOptions, type ListedContact } from '@/lib/guests/contacts';
 import { formatContact } from '@/lib/guests/format';
 import type { Person } from '@/lib/guests/person';

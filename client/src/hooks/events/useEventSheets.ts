@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
+import { requestSignIn } from '@/hooks/account/requestSignIn';
 import type { EventListing } from '@/lib/events/eventListing';
-
-import { requestSignIn } from './requestSignIn';
 
 export type EventSheetName = 'menu' | 'reuse' | 'delete';
 

@@ -1,10 +1,10 @@
+import { useEventMetadata, useEventSelector } from '@/hooks/events/useEvent';
 import { getOccasion } from '@/lib/catalog';
 import { getQuickPicks } from '@/lib/dates/quickPicks';
 import { getReuseDates } from '@/lib/dates/reuseDates';
 import { changeTimeZone, moveStart, type Schedule } from '@/lib/dates/schedule';
 import { toInstant } from '@/lib/dates/wallClock';
 
-import { useEventMetadata, useEventSelector } from './useEvent';
 import { useEventSchedule } from './useEventSchedule';
 
 export interface DateSuggestion {

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
+import { type Form, useForm } from '@/hooks/ui/useForm';
 import { getMagicCodeError, parseMagicCode } from '@/lib/credentials';
 import { useAuthFlowStore } from '@/store/authFlow';
 import { showToast } from '@/store/toast';
 import { redeemMagicCode, sendMagicLink } from '@/sync/auth';
 
 import { useCloseAuthFlow } from './useAuthFlow';
-import { type Form, useForm } from './useForm';
 
 interface MagicLinkForm {
   form: Form<'code'>;

@@ -4,14 +4,13 @@ import { useMemo, useState } from 'react';
 
 import { getErrorMessage, OfflineError } from '@/api/errors';
 import type { Guest, GuestStatus } from '@/api/types';
+import { useGuests } from '@/hooks/guests/useGuests';
+import { useReplies } from '@/hooks/replies/useReplies';
 import type { Schedule } from '@/lib/dates/schedule';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getReuseAudiences, type ReuseAudience } from '@/lib/events/reuseGuests';
 import { useNetworkStore } from '@/store/network';
 import { reuseEvent } from '@/sync/reuse';
-
-import { useGuests } from './useGuests';
-import { useReplies } from './useReplies';
 
 export type ReuseSchedule = Pick<Schedule, 'startAt' | 'endAt'>;
 

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 
 import type { Guest } from '@/api/types';
+import { useEventMetadata } from '@/hooks/events/useEvent';
 import { getContent } from '@/lib/sync/document';
 import { guestsStore, NO_GUESTS } from '@/store/guests';
 import { useNetworkStore } from '@/store/network';
 import { useIsSignedIn } from '@/store/session';
 import { refreshEvent } from '@/sync/syncLoop';
-
-import { useEventMetadata } from './useEvent';
 
 interface EventGuests {
   guests: Guest[];

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getDeviceServices } from '@/device/services';
+import { getAccount } from '@/hooks/account/useAccount';
+import { goBack } from '@/hooks/navigation';
 import type { UnlockReason } from '@/lib/unlockMessages';
 
-import { goBack } from './navigation';
 import { unlockRequestStore } from './requestUnlock';
-import { getAccount } from './useAccount';
 
 /** Returns why the screen was opened, and settles the caller's request when the screen closes. */
 export function useUnlockRequest(): { reason: UnlockReason; chooseGuests: () => void } {

@@ -2,6 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { ApiError, getErrorMessage, OfflineError } from '@/api/errors';
 import { getDeviceServices } from '@/device/services';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { getAccount } from '@/hooks/account/useAccount';
+import { useEventSelector } from '@/hooks/events/useEvent';
+import { ensureWithinPlan } from '@/hooks/guests/peopleActions';
+import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import { getEventStatus } from '@/lib/events/eventStatus';
 import { exceedsGuestLimit } from '@/lib/plan';
 import { describeDraftProblem } from '@/lib/send/readiness';
@@ -13,12 +18,6 @@ import { useNetworkStore } from '@/store/network';
 import type { QueueKey } from '@/store/sendQueues';
 import { useIsSignedIn, useSessionStore } from '@/store/session';
 import { type PreparedSend, prepareSend } from '@/sync/prepareSend';
-
-import { ensureWithinPlan } from './guests/peopleActions';
-import { requestSignIn } from './requestSignIn';
-import { requestUnlock } from './requestUnlock';
-import { getAccount } from './useAccount';
-import { useEventSelector } from './useEvent';
 
 export type SendObstacle =
   | { status: 'signedOut' | 'ended' | 'offline' | 'deleted' }

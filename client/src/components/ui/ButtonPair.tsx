@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
 import { spacing } from '@/constants/spacing';
+
+import { Button, type ButtonProps } from './Button';
 
 /** An outline button beside the primary one, which takes the remaining width. */
 export function ButtonPair({ secondary, primary }: { secondary: ButtonProps; primary: ButtonProps }): ReactElement {

@@ -3,9 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '@/api/client';
 import { queryKeys } from '@/api/queryClient';
 import type { Replies } from '@/api/types';
+import { useEventMetadata } from '@/hooks/events/useEvent';
 import { useIsSignedIn } from '@/store/session';
-
-import { useEventMetadata } from './useEvent';
 
 /** An event's replies: cached on the device, and refetched on a live notice. Idle until the server has the event. */
 export function useReplies(eventId: string): UseQueryResult<Replies> {

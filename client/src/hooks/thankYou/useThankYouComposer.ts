@@ -5,15 +5,14 @@ import { getErrorMessage } from '@/api/errors';
 import { queryKeys } from '@/api/queryClient';
 import type { GuestReply, Schemas } from '@/api/types';
 import { limits } from '@/constants/limits';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { openSend } from '@/hooks/navigation';
 import { getLengthError } from '@/lib/text';
 import { getDefaultRecipients, getOrderedPhotoIds } from '@/lib/thankYou';
 import { useIsSignedIn } from '@/store/session';
 import { editThankYouDraft, useThankYouDraft } from '@/store/thankYouDrafts';
 import { showToast } from '@/store/toast';
 import { fetchThankYou, saveThankYou } from '@/sync/thankYou';
-
-import { requestSignIn } from './requestSignIn';
-import { openSend } from './sendNavigation';
 
 type ThankYou = Schemas['ThankYou'];
 

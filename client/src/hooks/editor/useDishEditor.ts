@@ -1,11 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Dish } from '@/api/types';
+import { useEventMetadata, useEventSelector } from '@/hooks/events/useEvent';
 import { confirm } from '@/store/confirm';
 import { editEvent, getEventFields } from '@/store/events';
 import { showToast } from '@/store/toast';
-
-import { useEventMetadata, useEventSelector } from './useEvent';
 
 export type DishValues = Omit<Dish, 'id'>;
 

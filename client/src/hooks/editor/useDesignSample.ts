@@ -1,15 +1,14 @@
 import type { Occasion } from '@festoon/scenes/catalog';
 
 import { getDeviceServices } from '@/device/services';
+import { useEventFields } from '@/hooks/events/useEvent';
+import { useDateFormat } from '@/hooks/ui/useDateFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { getCoverDesign, getSuggestedTitle } from '@/lib/catalog';
 import { getQuickPicks } from '@/lib/dates/quickPicks';
 import { toInstant } from '@/lib/dates/wallClock';
 import { getDesignChanges } from '@/lib/editor/designChange';
 import { getEventTitle } from '@/lib/events/eventText';
-
-import { useDateFormat } from './useDateFormat';
-import { useEventFields } from './useEvent';
-import { useNow } from './useNow';
 
 interface DesignSample {
   title: string;

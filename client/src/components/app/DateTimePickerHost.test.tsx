@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { nativeDateTimePicker } from '@/device/native/dateTimePicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { DateTimePickerHost } from './DateTimePickerHost';
 

@@ -1,7 +1,6 @@
+import { openSend } from '@/hooks/navigation';
 import { confirm } from '@/store/confirm';
 import { guestUpdateStore } from '@/store/guestUpdates';
-
-import { openSend } from './sendNavigation';
 
 /** Asks whether to message the guests about a change. Either answer clears the event's `guestUpdateStore` record. */
 export async function offerGuestUpdate(eventId: string, changeDescription: string): Promise<void> {

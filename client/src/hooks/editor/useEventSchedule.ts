@@ -1,7 +1,6 @@
+import { useEventSelector } from '@/hooks/events/useEvent';
 import { isStartInPast, type Schedule } from '@/lib/dates/schedule';
 import { eventStore } from '@/store/events';
-
-import { useEventSelector } from './useEvent';
 
 /** Undefined when the event does not exist. */
 export function useEventSchedule(eventId: string): Schedule | undefined {

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { useFocusedRecords } from '@/hooks/sync/useFocusedRecords';
+import { useNow } from '@/hooks/ui/useNow';
 import {
   createEventListing,
   groupEventListings,
@@ -9,9 +11,6 @@ import {
 import { getContent } from '@/lib/sync/document';
 import { eventStore, isListedEvent } from '@/store/events';
 import { guestsStore, type GuestsDocument } from '@/store/guests';
-
-import { useFocusedRecords } from './useFocusedRecords';
-import { useNow } from './useNow';
 
 export function useEventListings(): EventListings {
   const events = useFocusedRecords(eventStore);

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { type PendingDateTimeRequest, useIosPickerStore } from '@/device/native/dateTimePicker';
-import { useBottomMargin } from '@/hooks/useTabBarInset';
+import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 
 /** Presents the iOS date and time picker. It uses a native modal, so that it also appears above an open sheet. */
 export function DateTimePickerHost({ children }: PropsWithChildren): ReactElement {

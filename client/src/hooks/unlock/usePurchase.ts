@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { getDeviceServices } from '@/device/services';
+import { requestSignIn } from '@/hooks/account/requestSignIn';
+import { getAccount } from '@/hooks/account/useAccount';
 import { type PurchaseOutcome, purchaseUnlock, restoreUnlock } from '@/sync/purchase';
-
-import { requestSignIn } from './requestSignIn';
-import { getAccount } from './useAccount';
 
 type PurchaseAction = 'purchase' | 'restore';
 

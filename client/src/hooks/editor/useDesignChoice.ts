@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 
 import { getDeviceServices } from '@/device/services';
+import { useIsNewUser } from '@/hooks/account/useIsNewUser';
+import { returnToStep } from '@/hooks/navigation';
 import { getSuggestedTitle } from '@/lib/catalog';
 import { getDesignChanges } from '@/lib/editor/designChange';
 import { createDraft, editEvent, getEventFields } from '@/store/events';
-
-import { returnToStep } from './eventFlowNavigation';
-import { useIsNewUser } from './useIsNewUser';
 
 /** Returns the handler of "Use this design": it restyles the event `eventId`, or starts a draft when there is none. */
 export function useDesignChoice(occasion: Occasion, eventId: string | undefined): (design: Design) => void {
