@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.clock import get_current_time
 from festoon.config import Settings
-from festoon.db.models import MagicCode, User
+from festoon.db.models import Event, MagicCode, User
 from festoon.errors import ConflictError, UnauthorizedError, WrongPasswordError
 from festoon.schemas.accounts import PasswordChangeRequest
 from festoon.services.documents import lock_user
@@ -75,8 +75,14 @@ async def change_password(
 
 
 async def delete_account(session: AsyncSession, user: User) -> None:
-    await session.execute(delete(User).where(User.id == user.id))
+    """Locks in the order of `redeem_magic_code` and of a guest's write, to avoid a deadlock.
+
+    A guest's write holds the event and can then need the user's key, so the user is deleted last.
+    """
     await session.execute(delete(MagicCode).where(MagicCode.email == user.email))
+    await lock_user(session, user)
+    await session.execute(delete(Event).where(Event.owner_id == user.id))
+    await session.delete(user)
     await notify_account_change(session, user.id)
 
 

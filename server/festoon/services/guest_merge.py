@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.db.models import DishClaim, Event, Guest, GuestToken, Reply, SentRecord
@@ -56,9 +56,11 @@ async def move_newer_reply(session: AsyncSession, duplicate: Guest, target: Gues
 
 
 async def move_tokens(session: AsyncSession, duplicate: Guest, target: Guest) -> None:
-    update_tokens = update(GuestToken).where(
-        GuestToken.event_id == target.event_id, GuestToken.guest_id == duplicate.id
-    )
+    token_filter = and_(GuestToken.event_id == target.event_id, GuestToken.guest_id == duplicate.id)
+    # An UPDATE alone does not conflict with a waiting reply's FOR KEY SHARE, which would then
+    # read the old `guest_id`.
+    await session.execute(select(GuestToken.token).where(token_filter).with_for_update())
+    update_tokens = update(GuestToken).where(token_filter)
     await session.execute(
         update_tokens.where(GuestToken.kind == GuestTokenKind.PERSONAL).values(
             kind=GuestTokenKind.ALIAS

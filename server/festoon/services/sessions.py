@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.clock import get_current_time
@@ -57,10 +57,21 @@ async def authenticate(session: AsyncSession, settings: Settings, token: str) ->
 
     user, user_session = row
     if user_session.expires_at < now + SESSION_LIFETIME - SESSION_REFRESH_INTERVAL:
-        user_session.expires_at = now + SESSION_LIFETIME
-        # Committed at once, so that the request does not hold this row while it waits for others.
-        await session.commit()
+        await extend_session(session, user_session)
     return Authentication(user, user_session)
+
+
+async def extend_session(session: AsyncSession, user_session: UserSession) -> None:
+    extended_id = await session.scalar(
+        update(UserSession)
+        .where(UserSession.id == user_session.id)
+        .values(expires_at=get_current_time() + SESSION_LIFETIME)
+        .returning(UserSession.id)
+    )
+    if extended_id is None:
+        raise UnauthorizedError
+    # Committed at once, so that the request does not hold this row while it waits for others.
+    await session.commit()
 
 
 async def check_session_active(session: AsyncSession, user_session: UserSession) -> None:
