@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from festoon.errors import ApiError, InvalidInputError, NotFoundError, RevisionConflictError
 from festoon.schemas.errors import ErrorBody, FieldError
@@ -59,6 +60,11 @@ def add_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         fields = dict(map(describe_validation_error, error.errors()[:MAX_FIELD_ERROR_COUNT]))
         return create_error_response(InvalidInputError(fields))
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_aborted_upload(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        """Nobody receives this response; it keeps a lost signal from being logged as a 500."""
+        return create_error_response(ApiError())
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:

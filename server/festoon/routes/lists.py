@@ -1,8 +1,13 @@
-from typing import Annotated
+from collections.abc import AsyncIterator
+from functools import partial
+from tempfile import SpooledTemporaryFile
+from typing import IO, Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path
+from fastapi.responses import StreamingResponse
 
+from festoon import limits
 from festoon.db import models
 from festoon.routes.dependencies import SessionDep
 from festoon.routes.host_dependencies import BaseRevision, UserDep
@@ -22,9 +27,20 @@ router = APIRouter(prefix="/lists", tags=["lists"], responses=document_errors(40
 ListId = Annotated[UUID, Path(alias="listId")]
 
 
-@router.get("")
-async def get_lists(session: SessionDep, user: UserDep) -> GuestLists:
-    return GuestLists(lists=await lists.load_lists(session, user))
+async def open_response_buffer() -> AsyncIterator[IO[bytes]]:
+    """Stays open until the response is sent, so that a slow reader holds no database connection."""
+    with SpooledTemporaryFile(limits.MAX_SPOOLED_MEMORY_BYTES) as file:
+        yield file
+
+
+@router.get("", response_model=GuestLists)
+async def get_lists(
+    session: SessionDep, user: UserDep, buffer: Annotated[IO[bytes], Depends(open_response_buffer)]
+) -> StreamingResponse:
+    await lists.write_lists_json(session, user, buffer)
+    buffer.seek(0)
+    chunks = iter(partial(buffer.read, limits.MAX_SPOOLED_MEMORY_BYTES), b"")
+    return StreamingResponse(chunks, media_type="application/json")
 
 
 @router.put("", responses=document_errors(404, 410, conflict=ListConflict))

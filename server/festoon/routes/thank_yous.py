@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi import APIRouter, Path, Request, Response
 
 from festoon import limits
 from festoon.routes.dependencies import SessionDep
@@ -18,12 +18,6 @@ router = APIRouter(
 
 PhotoId = Annotated[UUID, Path(alias="photoId")]
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
-
-
-async def read_upload(request: Request, session: SessionDep, _user: UserDep) -> bytes:
-    # Ends the transaction that authenticated the host: a slow upload must not hold a connection.
-    await session.commit()
-    return await request.body()
 
 
 @router.get("")
@@ -48,19 +42,14 @@ async def save_thank_you(
     openapi_extra={"requestBody": {"required": True, "content": JPEG_CONTENT}},
 )
 async def upload_photo(
-    photo_id: PhotoId,
-    # Declared before `event`, so that the body has arrived when the row is locked.
-    upload: Annotated[bytes, Depends(read_upload)],
-    session: SessionDep,
-    user: UserDep,
-    event: LockedEventDep,
+    photo_id: PhotoId, request: Request, session: SessionDep, user: UserDep, event: EventDep
 ) -> ThankYouPhoto:
     """The body is the JPEG, PNG or WebP file itself.
 
     Codes: 402 `photo_limit`; 409 `too_many_photos` and `event_not_ended`; 422 `invalid_photo` and
     `photo_too_large`.
     """
-    photo = await thank_yous.add_photo(session, user, event, photo_id, upload)
+    photo = await thank_yous.add_photo(session, user, event, photo_id, request.stream())
     return ThankYouPhoto.model_validate(photo)
 
 

@@ -1,3 +1,4 @@
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -20,11 +21,22 @@ from festoon.services.documents import (
 )
 
 
-async def load_lists(session: AsyncSession, user: User) -> list[schemas.GuestList]:
-    guest_lists = await session.scalars(
-        select(GuestList).where(GuestList.owner_id == user.id).order_by(GuestList.created_at)
+async def write_lists_json(session: AsyncSession, user: User, file: IO[bytes]) -> None:
+    """Write `schemas.GuestLists` a list at a time: a full account holds 400,000 entries."""
+    guest_lists = await session.stream_scalars(
+        select(GuestList)
+        .where(GuestList.owner_id == user.id)
+        .order_by(GuestList.created_at)
+        .execution_options(yield_per=1)
     )
-    return [schemas.GuestList.model_validate(guest_list) for guest_list in guest_lists]
+    file.write(b'{"lists":[')
+    separator = b""
+    async for guest_list in guest_lists:
+        file.write(
+            separator + schemas.GuestList.model_validate(guest_list).model_dump_json().encode()
+        )
+        separator = b","
+    file.write(b"]}")
 
 
 async def load_list_revisions(session: AsyncSession, user: User) -> list[schemas.ListRevision]:

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import AsyncIterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -10,8 +10,9 @@ from festoon.db.models import Event, ThankYou, ThankYouPhoto, User
 from festoon.enums import EventStatus
 from festoon.errors import ConflictError, NotFoundError, PlanLimitError
 from festoon.schemas import thank_yous as schemas
+from festoon.services.documents import get_document
 from festoon.services.event_status import get_event_status
-from festoon.services.photos import encode_photo_in_thread
+from festoon.services.photos import encode_upload
 
 
 async def load_photos(session: AsyncSession, event: Event) -> Sequence[ThankYouPhoto]:
@@ -59,12 +60,17 @@ async def save_thank_you(
 
 
 async def add_photo(
-    session: AsyncSession, user: User, event: Event, photo_id: UUID, upload: bytes
+    session: AsyncSession, user: User, event: Event, photo_id: UUID, upload: AsyncIterable[bytes]
 ) -> ThankYouPhoto:
-    """The caller holds the lock on `event`, so racing uploads are counted one at a time."""
     if not user.unlocked:
         raise PlanLimitError("Unlock All to add photos to your thank-you card.", code="photo_limit")
     check_event_past(event)
+    # Neither a slow upload nor the decoder's queue may hold a connection or a lock.
+    await session.commit()
+    encoded = await encode_upload(upload)
+
+    # Racing uploads are counted one at a time.
+    await get_document(session, Event, user, event.id, lock=True)
     photos = await load_photos(session, event)
     for photo in photos:
         if photo.id == photo_id:
@@ -74,7 +80,6 @@ async def add_photo(
             f"A thank-you card holds {limits.MAX_PHOTO_COUNT} photos.", code="too_many_photos"
         )
 
-    encoded = await encode_photo_in_thread(upload)
     photo = ThankYouPhoto(
         event_id=event.id,
         id=photo_id,

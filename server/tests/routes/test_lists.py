@@ -1,3 +1,5 @@
+import pytest
+
 from festoon import limits
 from tests.fixtures.concurrency import get_sorted_status_codes, run_concurrently
 from tests.fixtures.factories import build_contact, build_list
@@ -13,6 +15,14 @@ def test_list_appears_on_a_second_device(client, host):
     assert (saved_list["name"], saved_list["entries"]) == (" Family ", entries)
     assert read_json(second_device.get("/lists")) == {"lists": [saved_list]}
     assert read_json(second_device.get(f"/lists/{saved_list['id']}")) == saved_list
+
+
+@pytest.mark.parametrize("list_count", [0, 3])
+def test_all_lists_are_returned_in_creation_order(host, monkeypatch, list_count):
+    monkeypatch.setattr(limits, "MAX_SPOOLED_MEMORY_BYTES", 100)
+    expected_lists = [host.create_list() for _ in range(list_count)]
+
+    assert read_json(host.get("/lists")) == {"lists": expected_lists}
 
 
 def test_edit_raises_the_listed_revision(host):

@@ -5,6 +5,7 @@ import pytest
 from PIL import Image
 
 from festoon import limits
+from festoon.services import photos
 from tests.fixtures.concurrency import get_sorted_status_codes, run_concurrently
 from tests.fixtures.factories import create_id, encode_image
 from tests.fixtures.host import get_error, read_json
@@ -88,9 +89,24 @@ def test_racing_uploads_stop_at_six(host, event, path):
 
 
 def test_retry_of_the_sixth_upload_succeeds(host, event):
-    photos = [host.upload_photo(event.id) for _ in range(6)]
+    *_, last_photo = [host.upload_photo(event.id) for _ in range(6)]
 
-    assert read_json(host.try_upload_photo(event.id, photo_id=photos[-1]["id"])) == photos[-1]
+    assert read_json(host.try_upload_photo(event.id, photo_id=last_photo["id"])) == last_photo
+
+
+def test_decoding_a_photo_holds_no_database_connection(host, event, database, monkeypatch):
+    connection_counts = []
+    encode_photo = photos.encode_photo
+
+    def count_connections_and_encode(file):
+        connection_counts.append(database.context.engine.pool.checkedout())
+        return encode_photo(file)
+
+    monkeypatch.setattr(photos, "encode_photo", count_connections_and_encode)
+
+    host.upload_photo(event.id)
+
+    assert connection_counts == [0]
 
 
 def test_reordering_keeps_unlisted_photos_last(host, event, path):

@@ -14,12 +14,12 @@ ROTATE_90_CLOCKWISE = 6
 
 
 def decode_result(upload):
-    return Image.open(BytesIO(encode_photo(upload).jpeg))
+    return Image.open(BytesIO(encode_photo(BytesIO(upload)).jpeg))
 
 
 def get_error_code(upload):
     with pytest.raises(InvalidInputError) as error:
-        encode_photo(upload)
+        encode_photo(BytesIO(upload))
     return error.value.code
 
 
@@ -39,14 +39,21 @@ def test_long_edge_is_at_most_1600_pixels(size, expected_size):
     assert decode_result(encode_image(Image.new("RGB", size))).size == expected_size
 
 
-def test_photo_is_turned_upright():
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_photo_is_turned_upright(image_format):
     image = Image.new("RGB", (3200, 1600), "black")
     image.paste("white", (0, 0, 1600, 1600))
 
-    result = decode_result(encode_image(image, exif=create_exif()))
+    result = decode_result(encode_image(image, image_format, exif=create_exif()))
 
     assert result.size == (800, 1600)
     assert [result.getpixel((400, y)) for y in (100, 1500)] == [(255, 255, 255), (0, 0, 0)]
+
+
+def test_strips_cover_an_image_whose_size_is_not_a_multiple_of_theirs():
+    result = decode_result(encode_image(Image.new("P", (4801, 1001), 0), "PNG"))
+
+    assert result.convert("L").getextrema() == (0, 0)
 
 
 def test_all_metadata_is_removed():
@@ -91,8 +98,8 @@ def test_unreadable_file_is_refused(upload):
     assert get_error_code(upload) == "invalid_photo"
 
 
-@pytest.mark.parametrize("size", [(7100, 7100), (14_000, 14_000)])
-def test_image_over_50_megapixels_is_refused(size):
+@pytest.mark.parametrize("size", [(7100, 7100), (14_000, 14_000), (1, 65_536)])
+def test_image_over_a_pixel_limit_is_refused(size):
     assert get_error_code(encode_image(Image.new("1", size), "PNG")) == "photo_too_large"
 
 
