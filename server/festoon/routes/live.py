@@ -7,6 +7,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from festoon.context import AppContext
 from festoon.enums import ChangeSubject
 from festoon.errors import UnauthorizedError
+from festoon.middleware.requests import is_database_outage
 from festoon.routes.dependencies import get_app_context
 from festoon.schemas.live import LiveChange, LivePing, LiveReady
 from festoon.services.live import MessageQueue
@@ -16,6 +17,7 @@ router = APIRouter()
 
 TOKEN_TIMEOUT_SECONDS = 10
 PING_INTERVAL_SECONDS = 25
+CLOSE_TRY_AGAIN_LATER = 1013
 CLOSE_UNAUTHORIZED = 4401
 CLOSE_TOKEN_TIMEOUT = 4408
 
@@ -36,6 +38,10 @@ async def stream_changes(websocket: WebSocket) -> None:
                 await relay_until_disconnected(websocket, token, queue)
         except UnauthorizedError:
             await websocket.close(CLOSE_UNAUTHORIZED)
+        except Exception as error:
+            if not is_database_outage(error):
+                raise
+            await websocket.close(CLOSE_TRY_AGAIN_LATER)
 
 
 async def receive_text(websocket: WebSocket) -> str:

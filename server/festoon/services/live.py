@@ -68,7 +68,8 @@ class ChangeListener:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            # Any error that ended this task would silently stop the live updates for good.
+            except Exception as error:
                 logger.warning("LISTEN connection failed, retrying: %s", type(error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

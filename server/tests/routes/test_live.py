@@ -2,14 +2,18 @@ import asyncio
 from contextlib import contextmanager
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import text
 from starlette.websockets import WebSocketDisconnect
 
+from dev.receipts import verify_dev_receipt
+from festoon.app import create_app
 from festoon.routes import live
 from festoon.schemas.live import LiveChange
 from festoon.services.live import MAX_QUEUE_SIZE, READY, enqueue_message
 from tests.fixtures.factories import build_event, build_guests, create_id
 from tests.fixtures.host import log_in
+from tests.fixtures.process import get_unreachable_database_url
 
 TERMINATE_OTHER_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -48,6 +52,18 @@ def test_missing_token_closes_with_4408(client, monkeypatch):
 
     with client.websocket_connect("/live") as websocket:
         assert receive_close_code(websocket) == 4408
+
+
+def test_database_outage_closes_with_1013(host, settings):
+    offline_settings = settings.model_copy(update={"database_url": get_unreachable_database_url()})
+
+    with (
+        TestClient(create_app(offline_settings, verify_dev_receipt)) as client,
+        client.websocket_connect("/live") as websocket,
+    ):
+        websocket.send_text(host.token)
+
+        assert receive_close_code(websocket) == 1013
 
 
 def test_event_save_reaches_every_device(client, host):
