@@ -41,7 +41,19 @@ export const primaryGradient = ['#FFB23E', '#FF5C7A'] as const;
 
 export const brandPalette = ['#FFB23E', '#FF875C', '#FF5C7A', '#3DD6A0', '#8FB4FF'] as const;
 
-export const avatarColors = ['#FFCF8B', '#F4B6D2', '#B9A5F0', '#9FD4B0', '#A8C3F5', '#F7A399'] as const;
+export const avatarColors = [
+  '#FFCF8B',
+  '#F4B6D2',
+  '#B9A5F0',
+  '#9FD4B0',
+  '#A8C3F5',
+  '#F7A399',
+  '#7FD6D6',
+  '#D3E08A',
+  '#E2A6F0',
+  '#FFAE73',
+  '#E6D9C3',
+] as const;
 
 export const tones = {
   yes: { foreground: colors.yes, background: '#182D24' },
@@ -60,6 +72,17 @@ export const shadows = {
   low: '0 4px 12px rgba(0, 0, 0, 0.3)',
   high: '0 16px 36px rgba(0, 0, 0, 0.45)',
 } as const;
+
+/** Interpolates between two `#RRGGBB` colours. `ratio` is clamped to [0, 1]. */
+export function mixColors(startColor: string, endColor: string, ratio: number): string {
+  const endWeight = Math.min(1, Math.max(0, ratio));
+  const channels = [1, 3, 5].map((offset) => {
+    const start = parseInt(startColor.slice(offset, offset + 2), 16);
+    const end = parseInt(endColor.slice(offset, offset + 2), 16);
+    return Math.round(start + (end - start) * endWeight);
+  });
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
 
 /** Appends an alpha channel to a `#RRGGBB` colour. `opacity` is in [0, 1]. */
 export function applyOpacity(hexColor: string, opacity: number): string {

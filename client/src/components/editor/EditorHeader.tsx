@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EventFlowHeader } from '@/components/invitation/EventFlowHeader';
 import { FlowProgress } from '@/components/invitation/FlowProgress';
 import { IconButton } from '@/components/ui/IconButton';
-import { sizes, spacing } from '@/constants/spacing';
+import { spacing } from '@/constants/spacing';
 import { useEventMetadata } from '@/hooks/events/useEvent';
 import { goBack } from '@/hooks/navigation';
 
@@ -14,14 +14,16 @@ import { SaveStatus } from './SaveStatus';
 
 interface EditorHeaderProps {
   eventId: string;
+  /** Set once the title field has scrolled out of view. */
+  showsEventTitle: boolean;
   /** One row that also holds the primary action, for the short pane below a horizontal fold. */
   isCompact: boolean;
   deviceName: 'phone' | 'tablet';
 }
 
-const STATUS_WIDTH = 100;
+const STATUS_WIDTH = 86;
 
-export function EditorHeader({ eventId, isCompact, deviceName }: EditorHeaderProps): ReactElement {
+export function EditorHeader({ eventId, showsEventTitle, isCompact, deviceName }: EditorHeaderProps): ReactElement {
   const hasLinks = useEventMetadata(eventId, (metadata) => Boolean(metadata?.linksIssuedAt));
   const status = <SaveStatus eventId={eventId} deviceName={deviceName} />;
 
@@ -36,18 +38,14 @@ export function EditorHeader({ eventId, isCompact, deviceName }: EditorHeaderPro
     );
   }
 
-  // The status overhangs a slot as wide as the back button, so the title stays centred while the status changes.
-  const trailing = (
-    <View style={styles.statusSlot}>
-      <View style={styles.status}>{status}</View>
-    </View>
-  );
+  const screenTitle = hasLinks ? 'Edit event' : 'New event';
   return (
     <EventFlowHeader
       eventId={eventId}
       step="details"
-      title={hasLinks ? 'Edit event' : 'New event'}
-      trailing={trailing}
+      title={showsEventTitle ? undefined : screenTitle}
+      trailing={status}
+      sideWidth={STATUS_WIDTH}
     />
   );
 }
@@ -62,14 +60,4 @@ const styles = StyleSheet.create({
   },
   progress: { flex: 1 },
   compactStatus: { width: STATUS_WIDTH, alignItems: 'center' },
-  statusSlot: { width: sizes.touchTarget, height: sizes.touchTarget },
-  status: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: STATUS_WIDTH,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
 });

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MissingEventScreen } from '@/components/events/MissingEventScreen';
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
 import { PreviewPane } from '@/components/preview/PreviewPane';
 import { PreviewSheet } from '@/components/preview/PreviewSheet';
-import { Screen } from '@/components/ui/Screen';
 import { sizes } from '@/constants/spacing';
 import { useEventOccasion } from '@/hooks/events/useEventOccasion';
 import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
@@ -16,11 +15,15 @@ import { EditorForm } from './EditorForm';
 import { EditorHeader } from './EditorHeader';
 import { EditorPanes } from './EditorPanes';
 
+const TITLE_FIELD_BOTTOM = 80;
+const SCROLL_THROTTLE_MS = 16;
+
 export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
   const occasion = useEventOccasion(eventId);
   const windowLayout = useLayoutMode();
   const layout = getEditorLayout(windowLayout);
   const showsBars = useKeyboardState(({ isVisible }) => !isVisible) || !layout.hidesBarsWhileTyping;
+  const [isScrolled, setIsScrolled] = useState(false);
   const [isPreviewRequested, setIsPreviewRequested] = useState(false);
   if (!occasion) return <MissingEventScreen />;
 
@@ -29,15 +32,24 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
   const openSheet = isPhone ? () => setIsPreviewRequested(true) : undefined;
 
   const form = (
-    <Screen
+    <OccasionScreen
       maxWidth={layout.hasTwoColumns ? sizes.gridMaxWidth : sizes.formMaxWidth}
-      background={isPhone && <OccasionWash occasion={occasion} variant="header" />}
+      occasion={isPhone ? occasion : undefined}
       header={
         showsBars && (
-          <EditorHeader eventId={eventId} isCompact={layout.hasCompactHeader} deviceName={layout.deviceName} />
+          <EditorHeader
+            eventId={eventId}
+            showsEventTitle={isScrolled}
+            isCompact={layout.hasCompactHeader}
+            deviceName={layout.deviceName}
+          />
         )
       }
       footer={showsBars && !layout.hasCompactHeader && <EditorFooter eventId={eventId} onPreview={openSheet} />}
+      scrollViewProps={{
+        onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TITLE_FIELD_BOTTOM),
+        scrollEventThrottle: SCROLL_THROTTLE_MS,
+      }}
     >
       <EditorForm
         eventId={eventId}
@@ -46,7 +58,7 @@ export function EditorScreen({ eventId }: { eventId: string }): ReactElement {
         hasTwoColumns={layout.hasTwoColumns}
         isCardPlaying={!isSheetOpen}
       />
-    </Screen>
+    </OccasionScreen>
   );
 
   return (

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/ui/EdgeFade';
 import { RefreshControl } from '@/components/ui/RefreshControl';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { sizes, spacing } from '@/constants/spacing';
@@ -56,22 +57,30 @@ export function EventGrid({ events, emptyView, ...handlers }: EventGridProps): R
   }
 
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      ListEmptyComponent={emptyView}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomInset }}
-    />
+    <View style={styles.grid}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        ListEmptyComponent={emptyView}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingHorizontal: spacing.screen,
+          paddingTop: spacing.md,
+          paddingBottom: bottomInset,
+        }}
+      />
+      <EdgeFade edge="top" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { flex: 1 },
   year: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { flexDirection: 'row', paddingBottom: spacing.lg },
 });

@@ -6,23 +6,23 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GuestUpdateNotice } from '@/components/editor/GuestUpdateNotice';
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { EventScreen } from '@/components/invitation/EventScreen';
 import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useEventListing } from '@/hooks/events/useEventListings';
 import { useEventSheets } from '@/hooks/events/useEventSheets';
 import { goBack, openEventScreen, openReplies } from '@/hooks/navigation';
+import { useAsideWidth } from '@/hooks/ui/useAsideWidth';
 import { getOccasion } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 import { formatCount } from '@/lib/text';
@@ -33,20 +33,25 @@ import { EventSheets } from './EventSheets';
 import { EventSummary } from './EventSummary';
 import { MissingEventScreen } from './MissingEventScreen';
 
+const CARD_WIDTH_RATIO = 0.4;
+
 export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElement {
   const event = useEventListing(eventId);
   const sheets = useEventSheets();
+  const { width } = useWindowDimensions();
+  const hasAside = useAsideWidth() > 0;
   if (!event) return <MissingEventScreen />;
 
   const occasion = getOccasion(event.occasionId);
   const isPast = event.status === 'past';
+  const cardWidth = Math.min(width, sizes.formMaxWidth) * CARD_WIDTH_RATIO;
   const menuButton = (
     <IconButton icon={Ellipsis} label="More" variant="wash" onPress={() => sheets.openSheet('menu', event)} />
   );
 
   return (
-    <Screen
-      background={<OccasionWash occasion={occasion} variant="header" />}
+    <EventScreen
+      eventId={eventId}
       header={<Header title={occasion.name} buttonVariant="wash" trailing={menuButton} />}
       footer={
         isPast ? (
@@ -56,7 +61,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
         )
       }
     >
-      <EventSummary event={event} />
+      <EventSummary event={event} cardWidth={hasAside ? undefined : cardWidth} />
       <GuestUpdateNotice eventId={eventId} />
       {event.hasHeldEdits && (
         <Notice
@@ -105,7 +110,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
         </Card>
       )}
       <EventSheets sheets={sheets} onDeleted={goBack} />
-    </Screen>
+    </EventScreen>
   );
 }
 
@@ -126,7 +131,7 @@ function PastActions({ event, onReuse }: { event: EventListing; onReuse: () => v
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   message: { gap: spacing.sm },
 });

@@ -20,33 +20,41 @@ import { formatRelativeDay } from '@/lib/dates/dateFormat';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getEventTitle } from '@/lib/events/eventText';
 
-const CARD_WIDTH_RATIO = 0.4;
+interface EventSummaryProps {
+  event: EventListing;
+  /** Without it the card is left out and the title is larger. */
+  cardWidth?: number;
+}
+
+const DETAILS_MIN_WIDTH = 140;
 
 /** The card, playing, beside the details that guests see. */
-export function EventSummary({ event }: { event: EventListing }): ReactElement {
+export function EventSummary({ event, cardWidth }: EventSummaryProps): ReactElement {
   const { formatCardLine, formatShortDate, formatTimeRange } = useDateFormat();
-  const cardWidth = Math.min(useWindowDimensions().width, sizes.formMaxWidth) * CARD_WIDTH_RATIO;
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const { startAt, endAt, timezone } = event;
   const title = getEventTitle(event);
 
   return (
     <View style={styles.summary}>
-      <Pressable label="Preview the invitation" onPress={() => openEventScreen(event.id, 'preview')}>
-        <InvitationCard
-          design={getDesign(event.designId, event.occasionId)}
-          width={cardWidth}
-          title={title}
-          line={startAt === null ? '' : formatCardLine(startAt, timezone)}
-          isPlaying
-          style={styles.card}
-        />
-      </Pressable>
-      <View style={styles.details}>
+      {cardWidth !== undefined && (
+        <Pressable label="Preview the invitation" onPress={() => openEventScreen(event.id, 'preview')}>
+          <InvitationCard
+            design={getDesign(event.designId, event.occasionId)}
+            width={cardWidth}
+            title={title}
+            line={startAt === null ? '' : formatCardLine(startAt, timezone)}
+            isPlaying
+            style={styles.card}
+          />
+        </Pressable>
+      )}
+      <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
         {startAt !== null && (
           <Badge tone="light" label={formatRelativeDay(startAt, timezone, now)} style={styles.badge} />
         )}
-        <Text role="heading" variant="title" numberOfLines={4}>
+        <Text role="heading" variant={cardWidth === undefined ? 'invitationDisplay' : 'title'} numberOfLines={4}>
           {title}
         </Text>
         {startAt !== null && <DetailLine icon={CalendarDays} text={formatShortDate(startAt, timezone)} />}
@@ -71,9 +79,9 @@ function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.xs },
   card: { boxShadow: shadows.high },
-  details: { flex: 1, gap: spacing.sm },
+  details: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   badge: { alignSelf: 'flex-start' },
   line: { flexDirection: 'row', gap: spacing.sm },
   lineIcon: { paddingTop: spacing.xxs },

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorView } from '@/components/ui/ErrorView';
@@ -40,12 +40,12 @@ export function EventsScreen(): ReactElement {
   const retry = usePullToRefresh(refreshAll);
 
   if (status !== 'ready') {
-    const wash = <OccasionWash occasion={getOccasion(getDesign(EMPTY_FAN_DESIGN_ID).occasionId)} variant="header" />;
+    const fanOccasion = getOccasion(getDesign(EMPTY_FAN_DESIGN_ID).occasionId);
     return (
-      <Screen
+      <OccasionScreen
         hasTabBar
         maxWidth={sizes.gridMaxWidth}
-        background={status === 'empty' && wash}
+        occasion={status === 'empty' ? fanOccasion : undefined}
         header={<Header title="Events" titleVariant="large" />}
       >
         {status === 'loading' && <EventsSkeleton />}
@@ -61,7 +61,7 @@ export function EventsScreen(): ReactElement {
             <Button label="Create an event" icon={Plus} onPress={openOccasionPicker} />
           </>
         )}
-      </Screen>
+      </OccasionScreen>
     );
   }
 
@@ -129,5 +129,5 @@ export function EventsScreen(): ReactElement {
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.screen },
   groups: { flexGrow: 0, flexShrink: 0 },
-  groupChips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  groupChips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

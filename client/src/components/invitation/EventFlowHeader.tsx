@@ -19,10 +19,18 @@ interface EventFlowHeaderProps {
   title?: string;
   /** Replaces the thumbnail that opens the preview. */
   trailing?: ReactNode;
+  sideWidth?: number;
   onBack?: () => void;
 }
 
-export function EventFlowHeader({ eventId, step, title, trailing, onBack }: EventFlowHeaderProps): ReactElement {
+export function EventFlowHeader({
+  eventId,
+  step,
+  title,
+  trailing,
+  sideWidth,
+  onBack,
+}: EventFlowHeaderProps): ReactElement {
   const heading = useEventSelector(eventId, (fields) => title ?? getEventTitle(fields));
   const design = useEventSelector(eventId, ({ designId, occasionId }) => getDesign(designId, occasionId));
   const thumbnail = design && (
@@ -33,7 +41,13 @@ export function EventFlowHeader({ eventId, step, title, trailing, onBack }: Even
 
   return (
     <View style={styles.header}>
-      <Header title={heading} buttonVariant="wash" onBack={onBack} trailing={trailing ?? thumbnail} />
+      <Header
+        title={heading}
+        buttonVariant="wash"
+        onBack={onBack}
+        sideWidth={sideWidth}
+        trailing={trailing ?? thumbnail}
+      />
       <FlowProgress eventId={eventId} step={step} style={styles.progress} />
     </View>
   );

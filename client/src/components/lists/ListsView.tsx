@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/spacing';
 import { requestSignIn } from '@/hooks/account/requestSignIn';
-import { useAccount } from '@/hooks/account/useAccount';
 import { openList, saveNewList } from '@/hooks/guests/listActions';
 import type { SavedList } from '@/hooks/guests/useLists';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
@@ -32,7 +31,6 @@ interface ListsViewProps {
 
 /** The header, title and cards that managing lists and picking from them share. Fills a non-scrolling `Screen`. */
 export function ListsView({ lists, renderList }: ListsViewProps): ReactElement {
-  const account = useAccount();
   const isSignedIn = useIsSignedIn();
   const isFirstSync = useNetworkStore(({ hasAttemptedSync }) => isSignedIn && !hasAttemptedSync);
   const bottomMargin = useBottomMargin();
@@ -55,9 +53,9 @@ export function ListsView({ lists, renderList }: ListsViewProps): ReactElement {
       <Text role="heading" variant="display">
         Saved lists
       </Text>
-      {isSignedIn && account && (
+      {isSignedIn && (
         <Text variant="small" color="textOnWash">
-          On every device signed in as {account.email}
+          On every device where you sign in
         </Text>
       )}
       {!isSignedIn && (

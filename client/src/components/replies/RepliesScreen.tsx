@@ -3,10 +3,12 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api/errors';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
+import { EdgeFade } from '@/components/ui/EdgeFade';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Header } from '@/components/ui/Header';
@@ -19,12 +21,14 @@ import { openEvent, openOccasionPicker } from '@/hooks/navigation';
 import { useClaimHaptics } from '@/hooks/replies/useClaimHaptics';
 import { useReplies } from '@/hooks/replies/useReplies';
 import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
+import { getDesign, getOccasion } from '@/lib/catalog';
 import type { EventListing } from '@/lib/events/eventListing';
 import { useNetworkStore } from '@/store/network';
 import { useIsSignedIn } from '@/store/session';
 
 import { ArtworkBackdrop } from './ArtworkBackdrop';
 import { EventSwitcher } from './EventSwitcher';
+import { NO_REPLIES_DESIGN_ID, NoRepliesArtwork } from './NoRepliesArtwork';
 import { RepliesView } from './RepliesView';
 import { Scoreboard } from './Scoreboard';
 
@@ -45,9 +49,11 @@ function EventReplies({ event, events }: { event: EventListing; events: EventLis
   const { top } = useSafeAreaInsets();
   const isSignedIn = useIsSignedIn();
   const scrollOffset = useSharedValue(0);
+  const scrollProgress = useDerivedValue(() => Math.min(1, Math.max(0, scrollOffset.get()) / BACKDROP_FADE_DISTANCE));
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: 1 - Math.min(1, Math.max(0, scrollOffset.get()) / BACKDROP_FADE_DISTANCE),
+    opacity: 1 - scrollProgress.get(),
   }));
+  const edgeFadeStyle = useAnimatedStyle(() => ({ opacity: scrollProgress.get() }));
   useClaimHaptics(event.id, replies);
   useEffect(() => scrollOffset.set(0), [event.id, mode, scrollOffset]);
 
@@ -90,6 +96,9 @@ function EventReplies({ event, events }: { event: EventListing; events: EventLis
       }
     >
       {renderContent()}
+      <Animated.View style={[styles.edgeFade, edgeFadeStyle]}>
+        <EdgeFade edge="top" />
+      </Animated.View>
     </Screen>
   );
 }
@@ -97,22 +106,28 @@ function EventReplies({ event, events }: { event: EventListing; events: EventLis
 function NoSentEvents({ draft }: { draft: EventListing | undefined }): ReactElement {
   const isSignedIn = useIsSignedIn();
   const hasAttemptedSync = useNetworkStore((state) => state.hasAttemptedSync);
+  const isBesideFold = useLayoutMode().mode === 'book';
   const action = draft
     ? { label: 'Finish your draft', onPress: () => openEvent(draft) }
     : { label: 'Create an event', icon: Plus, onPress: openOccasionPicker };
   return (
-    <Screen hasTabBar header={<Header title="Replies" titleVariant="large" />}>
+    <OccasionScreen
+      hasTabBar
+      occasion={getOccasion(getDesign(NO_REPLIES_DESIGN_ID).occasionId)}
+      maxWidth={isBesideFold ? undefined : sizes.gridMaxWidth}
+      header={<Header title="Replies" titleVariant="large" />}
+    >
       {isSignedIn && !hasAttemptedSync ? (
         <SkeletonRows label="Loading replies" />
       ) : (
         <EmptyView
-          icon={MailOpen}
+          artwork={<NoRepliesArtwork />}
           title="No replies yet"
-          message="Send an invitation, and answers, the headcount and dishes arrive here."
+          message="Send an invitation to see who’s coming and what they’ll bring."
           action={action}
         />
       )}
-    </Screen>
+    </OccasionScreen>
   );
 }
 
@@ -140,6 +155,7 @@ function RepliesSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  edgeFade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   skeleton: {
     gap: spacing.md,
     maxWidth: sizes.formMaxWidth,

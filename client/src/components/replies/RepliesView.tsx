@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import type { GuestReply, Replies } from '@/api/types';
-import { Divider } from '@/components/ui/Card';
+import { EventSummary } from '@/components/events/EventSummary';
+import { Card, Divider } from '@/components/ui/Card';
 import { RefreshControl } from '@/components/ui/RefreshControl';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -23,6 +24,8 @@ import { Headcount } from './Headcount';
 import { ReplyActions } from './ReplyActions';
 import { ReplyFilters } from './ReplyFilters';
 import { ReplyRow } from './ReplyRow';
+
+const SUMMARY_CARD_WIDTH = 128;
 
 interface RepliesViewProps {
   event: EventListing;
@@ -69,6 +72,11 @@ export function RepliesView({ event, replies, onRefresh, onScroll }: RepliesView
         >
           {headcount}
           {dishesAndActions}
+          {mode === 'tablet' && (
+            <Card style={styles.eventCard}>
+              <EventSummary event={event} cardWidth={SUMMARY_CARD_WIDTH} />
+            </Card>
+          )}
         </ScrollView>
       )}
       <View style={[styles.pane, !isCompact && styles.guestPane]}>
@@ -129,5 +137,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   section: { gap: spacing.md, paddingTop: spacing.lg },
+  eventCard: { marginTop: spacing.lg },
   emptyText: { paddingVertical: spacing.xxl },
 });

@@ -1,16 +1,15 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EventFlowHeader } from '@/components/invitation/EventFlowHeader';
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { OccasionScreen, type OccasionScreenProps } from '@/components/invitation/OccasionScreen';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { useEventSelector } from '@/hooks/events/useEvent';
 import { getOccasion } from '@/lib/catalog';
 import type { QueueKey } from '@/store/sendQueues';
 
 import { TEXT_BY_KIND } from './sendText';
 
-interface SendFrameProps extends Omit<ComponentProps<typeof Screen>, 'header' | 'background'> {
+interface SendFrameProps extends Omit<OccasionScreenProps, 'header' | 'occasion'> {
   queueKey: QueueKey;
 }
 
@@ -23,11 +22,5 @@ export function SendFrame({ queueKey: { eventId, kind }, ...screenProps }: SendF
       <Header title={TEXT_BY_KIND[kind].screenTitle} buttonVariant="wash" />
     );
 
-  return (
-    <Screen
-      header={header}
-      background={occasion && <OccasionWash occasion={occasion} variant="header" />}
-      {...screenProps}
-    />
-  );
+  return <OccasionScreen header={header} occasion={occasion} {...screenProps} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GuestReply, Schemas } from '@/api/types';
 import { EditorPanes } from '@/components/editor/EditorPanes';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
 import { OccasionWash } from '@/components/invitation/OccasionWash';
 import { AvatarStack } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -80,9 +81,9 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
   }
 
   const form = (
-    <Screen
+    <OccasionScreen
       maxWidth={sizes.formMaxWidth}
-      background={isPhone && <OccasionWash occasion={occasion} variant="header" />}
+      occasion={isPhone ? occasion : undefined}
       header={
         <Header
           title="Say thanks"
@@ -129,7 +130,7 @@ export function ThankYouComposer({ event, card, guests }: ThankYouComposerProps)
           onPress={() => setOpenSheet('recipients')}
         />
       </Card>
-    </Screen>
+    </OccasionScreen>
   );
 
   return (

@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { MissingEventScreen } from '@/components/events/MissingEventScreen';
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/spacing';
 import { requestSignIn } from '@/hooks/account/requestSignIn';
@@ -78,12 +77,12 @@ export function ThankYouScreen({ eventId }: { eventId: string }): ReactElement {
   }
 
   return (
-    <Screen
-      background={event && <OccasionWash occasion={getOccasion(event.occasionId)} variant="header" />}
+    <OccasionScreen
+      occasion={event && getOccasion(event.occasionId)}
       header={<Header title="Say thanks" buttonVariant="wash" />}
     >
       {renderPlaceholder()}
-    </Screen>
+    </OccasionScreen>
   );
 }
 

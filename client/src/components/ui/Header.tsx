@@ -17,6 +17,8 @@ interface HeaderProps {
   onBack?: () => void;
   buttonVariant?: 'filled' | 'wash' | 'artwork';
   trailing?: ReactNode;
+  /** The room on each side of a centred title, so that it stays put while `trailing` changes width. */
+  sideWidth?: number;
 }
 
 const TEXT_VARIANT_BY_TITLE_VARIANT = { center: 'heading', inline: 'title', large: 'display' } as const;
@@ -28,12 +30,14 @@ export function Header({
   onBack = goBack,
   buttonVariant = 'filled',
   trailing,
+  sideWidth = sizes.touchTarget,
 }: HeaderProps): ReactElement {
   const isCentered = titleVariant === 'center';
+  const sideStyle = isCentered && { flexGrow: 1, minWidth: sideWidth };
   return (
     <View style={styles.header}>
       {leading !== 'none' && (
-        <View style={isCentered && styles.side}>
+        <View style={sideStyle || styles.inlineBackButton}>
           <IconButton
             icon={leading === 'close' ? X : ChevronLeft}
             label={leading === 'close' ? 'Close' : 'Back'}
@@ -52,7 +56,7 @@ export function Header({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.trailing, isCentered && styles.side]}>{trailing}</View>
+      <View style={[styles.trailing, sideStyle]}>{trailing}</View>
     </View>
   );
 }
@@ -61,12 +65,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.header,
     paddingHorizontal: spacing.screen,
   },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
   title: { flex: 1 },
+  inlineBackButton: { marginRight: spacing.xs },
   centeredTitle: { flexShrink: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
 });

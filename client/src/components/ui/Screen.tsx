@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type ScrollViewProps, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type LayoutRectangle,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,21 +14,25 @@ import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
 import { useFoldInset } from '@/hooks/ui/useFoldInset';
 import { useBottomMargin, useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useAsideWidth } from '@/hooks/ui/useAsideWidth';
 
+import { EdgeFade } from './EdgeFade';
 import { Logo } from './Logo';
 
-interface ScreenProps {
+export interface ScreenProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
   /** Fills the window behind everything else. */
   background?: ReactNode;
+  /** The colour of `background` at a distance from the top. Without it, content over a background has no edge fades. */
+  getBackgroundColor?: (y: number) => string;
   /** When false the children get no padding and do their own scrolling, as a list does. */
   isScrollable?: boolean;
   hasTabBar?: boolean;
   /** Without it the column keeps to the left of a vertical fold. A screen that sets it must avoid the fold itself. */
   maxWidth?: number;
-  /** Fills the other side of a vertical fold, in place of the logo. */
+  /** Fills the right half of a tablet, or the other side of a vertical fold in place of the logo. */
   aside?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   scrollViewProps?: Pick<ScrollViewProps, 'refreshControl' | 'onScroll' | 'scrollEventThrottle' | 'scrollEnabled'>;
@@ -32,6 +43,7 @@ export function Screen({
   header,
   footer,
   background,
+  getBackgroundColor,
   isScrollable = true,
   hasTabBar = false,
   maxWidth,
@@ -45,12 +57,16 @@ export function Screen({
   const tabBarInset = useTabBarInset();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const foldInset = useFoldInset();
-  const asideWidth = maxWidth === undefined ? foldInset : 0;
+  const availableAsideWidth = useAsideWidth();
+  const hasAside = maxWidth === undefined && (foldInset > 0 || Boolean(aside));
+  const asideWidth = hasAside ? availableAsideWidth : 0;
+  const [bodyLayout, setBodyLayout] = useState<LayoutRectangle | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const columnStyle = [styles.column, { maxWidth: maxWidth ?? sizes.formMaxWidth }];
   const bottomPadding = hasTabBar ? tabBarInset : bottomMargin;
   const footerOffset = bottomPadding - spacing.md;
+  const hasEdgeFades = bodyLayout !== null && (!background || getBackgroundColor !== undefined);
 
   return (
     <View style={styles.screen}>
@@ -62,28 +78,34 @@ export function Screen({
         ]}
       >
         {header && <View style={columnStyle}>{header}</View>}
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight - footerOffset : 0) + spacing.xxxl}
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={styles.scrollContent}
-            {...scrollViewProps}
-          >
-            <View
-              style={[
-                columnStyle,
-                styles.content,
-                { paddingBottom: footer ? spacing.lg : bottomPadding },
-                contentStyle,
-              ]}
+        <View onLayout={(event) => setBodyLayout(event.nativeEvent.layout)} style={styles.fill}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              bottomOffset={(footer ? footerHeight - footerOffset : 0) + spacing.xxxl}
+              keyboardShouldPersistTaps="handled"
+              style={styles.fill}
+              contentContainerStyle={styles.scrollContent}
+              {...scrollViewProps}
             >
-              {children}
-            </View>
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[columnStyle, styles.fill, contentStyle]}>{children}</View>
-        )}
+              <View
+                style={[
+                  columnStyle,
+                  styles.content,
+                  { paddingBottom: footer ? spacing.xl : bottomPadding },
+                  contentStyle,
+                ]}
+              >
+                {children}
+              </View>
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={[columnStyle, styles.fill, contentStyle]}>{children}</View>
+          )}
+          {hasEdgeFades && header && <EdgeFade edge="top" color={getBackgroundColor?.(bodyLayout.y)} />}
+          {hasEdgeFades && footer && (
+            <EdgeFade edge="bottom" color={getBackgroundColor?.(bodyLayout.y + bodyLayout.height)} />
+          )}
+        </View>
         {footer && (
           <KeyboardStickyView offset={{ opened: footerOffset }} style={isKeyboardVisible && styles.raisedFooter}>
             <View
@@ -124,6 +146,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   raisedFooter: { backgroundColor: colors.canvas },
 });

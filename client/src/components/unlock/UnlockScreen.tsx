@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FittedCardFan } from '@/components/invitation/FittedCardFan';
-import { OccasionWash } from '@/components/invitation/OccasionWash';
+import { OccasionScreen } from '@/components/invitation/OccasionScreen';
 import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { useAccount } from '@/hooks/account/useAccount';
 import { goBack } from '@/hooks/navigation';
-import { useFoldInset } from '@/hooks/ui/useFoldInset';
 import { useUnlockRequest } from '@/hooks/unlock/useUnlockScreen';
+import { useAsideWidth } from '@/hooks/ui/useAsideWidth';
 import { getOccasion } from '@/lib/catalog';
 import { describeUnlockReason } from '@/lib/unlockMessages';
 
@@ -31,15 +30,15 @@ export function UnlockScreen(): ReactElement {
   const { reason, chooseGuests } = useUnlockRequest();
   const isUnlocked = useAccount()?.unlocked ?? false;
   const { title, message } = isUnlocked ? UNLOCKED_TEXT : describeUnlockReason(reason);
-  const isBesideFold = useFoldInset() > 0;
+  const hasAside = useAsideWidth() > 0;
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const cardFan = <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />;
   const canChoose = reason.kind === 'guests' && reason.canChoose;
 
   return (
     <>
-      <Screen
-        background={<OccasionWash occasion={getOccasion('barbecue')} variant="header" />}
+      <OccasionScreen
+        occasion={getOccasion('barbecue')}
         header={<Header leading="close" buttonVariant="wash" />}
         footer={
           isUnlocked ? (
@@ -51,7 +50,7 @@ export function UnlockScreen(): ReactElement {
         aside={cardFan}
         contentStyle={styles.content}
       >
-        {!isBesideFold && !isShortWindow && cardFan}
+        {!hasAside && !isShortWindow && cardFan}
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant={isShortWindow ? 'title' : 'display'} align="center">
             {title}
@@ -61,7 +60,7 @@ export function UnlockScreen(): ReactElement {
           </Text>
         </View>
         <UnlockBenefits isUnlocked={isUnlocked} />
-      </Screen>
+      </OccasionScreen>
       {isUnlocked && <Confetti />}
     </>
   );
