@@ -13,6 +13,7 @@ import { createDeviceActivity } from '../standIns/systemUi';
 import { BrowserHost } from './BrowserHost';
 import { browserSystemUi } from './browserSystemUi';
 import type { DevControls } from './controls';
+import { applyFontScale } from './fontScale';
 
 // The Lottie player otherwise downloads its WebAssembly from a CDN.
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets through require.
@@ -24,6 +25,9 @@ TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedFi
 
 const settingsStore = createDevSettingsStore(JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}'));
 settingsStore.subscribe((settings) => localStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(settings)));
+
+const { fontScale } = settingsStore.getState();
+if (fontScale !== 1) applyFontScale(fontScale);
 
 const controls: DevControls = { settingsStore, activity: createDeviceActivity() };
 window.devControls = controls;

@@ -23,6 +23,7 @@ export const SETTING_OPTIONS: { [Name in SettingName]: { label: string; values: 
     label: 'Time zone (reload to apply)',
     values: [null, 'America/New_York', 'Europe/London', 'Pacific/Auckland'],
   },
+  fontScale: { label: 'Font scale (reload to apply)', values: [1, 1.3, 2, 3.571] },
   hasSafeAreaInsets: { label: 'Safe-area insets', values: [true, false] },
 };
 

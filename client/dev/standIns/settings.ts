@@ -18,6 +18,8 @@ export interface DevSettings {
   languageTag: string;
   /** Null uses the runtime's zone. */
   timeZone: string | null;
+  /** The system's text size multiplier. Android's largest is 2 and iOS's is 3.571. */
+  fontScale: number;
   hasSafeAreaInsets: boolean;
   isPanelEnabled: boolean;
 }
@@ -36,6 +38,7 @@ const DEFAULT_SETTINGS: DevSettings = {
   network: 'online',
   languageTag: 'en-US',
   timeZone: null,
+  fontScale: 1,
   hasSafeAreaInsets: true,
   isPanelEnabled: true,
 };

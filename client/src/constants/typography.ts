@@ -45,3 +45,18 @@ export type TextVariant = keyof typeof textStyles;
 
 /** Caps for `maxFontSizeMultiplier`. `fixed` is for text inside a shape that cannot grow. */
 export const fontScaleCaps = { fixed: 1, compact: 1.3, heading: 1.5, body: 2 } as const;
+
+const FONT_SCALE_CAP_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  scoreboard: fontScaleCaps.fixed,
+  headcount: fontScaleCaps.fixed,
+  wordmark: fontScaleCaps.fixed,
+  display: fontScaleCaps.compact,
+  invitationDisplay: fontScaleCaps.compact,
+  title: fontScaleCaps.heading,
+  heading: fontScaleCaps.heading,
+  invitationTitle: fontScaleCaps.heading,
+};
+
+export function getFontScaleCap(variant: TextVariant): number {
+  return FONT_SCALE_CAP_BY_VARIANT[variant] ?? fontScaleCaps.body;
+}

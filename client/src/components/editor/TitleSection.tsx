@@ -10,6 +10,7 @@ import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { useEventSelector } from '@/hooks/events/useEvent';
 import { openDesignPicker } from '@/hooks/navigation';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { TitleLayout } from '@/lib/editor/editorLayout';
 
 import { EventTextField } from './EventTextField';
@@ -32,14 +33,16 @@ function replaceLineBreaks(text: string): string {
 export function TitleSection({ eventId, occasion, layout, isCardPlaying }: TitleSectionProps): ReactElement {
   const hostNameRef = useRef<TextInput>(null);
   const hasSuggestedTitle = useEventSelector(eventId, ({ title }) => occasion.suggestedTitles.includes(title));
+  const isLargeText = useIsLargeText();
+  const isRow = layout === 'row' && !isLargeText;
   const fieldProps = {
     eventId,
     variant: layout === 'card' ? 'wash' : 'field',
-    style: layout === 'row' && styles.fill,
+    style: isRow && styles.fill,
   } as const;
 
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, isLargeText && styles.wrapped]}>
       {layout === 'card' && (
         <Pressable label="Change design" onPress={() => openDesignPicker(eventId)}>
           <LiveCard eventId={eventId} width={CARD_WIDTH} isPlaying={isCardPlaying} />
@@ -48,7 +51,7 @@ export function TitleSection({ eventId, occasion, layout, isCardPlaying }: Title
           </View>
         </Pressable>
       )}
-      <View style={[styles.fields, layout === 'row' && styles.row]}>
+      <View style={[styles.fields, isRow && styles.row, isLargeText && styles.fullWidth]}>
         <EventTextField
           {...fieldProps}
           name="title"
@@ -80,6 +83,8 @@ export function TitleSection({ eventId, occasion, layout, isCardPlaying }: Title
 const styles = StyleSheet.create({
   section: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   fields: { flex: 1, gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
+  fullWidth: { flexBasis: '100%' },
   row: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
   titleInput: { minHeight: sizes.field - 2 * sizes.border },

@@ -11,6 +11,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import { openAddPeople } from '@/hooks/guests/usePeople';
 import type { PeopleTarget } from '@/store/people';
 
@@ -38,7 +39,9 @@ function Tile({ icon, label, onPress }: { icon: LucideIcon; label: string; onPre
   return (
     <Pressable label={label} onPress={onPress} style={[styles.tile, isCompact && styles.compactTile]}>
       <Icon icon={icon} />
-      <Text variant={isCompact ? 'smallStrong' : 'bodyStrong'}>{label}</Text>
+      <Text variant={isCompact ? 'smallStrong' : 'bodyStrong'} maxFontSizeMultiplier={fontScaleCaps.heading}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/Card';
@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import { useEventListings } from '@/hooks/events/useEventListings';
 import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 import { searchOccasions } from '@/lib/catalog';
@@ -38,7 +39,8 @@ export function OccasionPickerScreen({ eventId }: { eventId?: string }): ReactEl
 
   const gridWidth = Math.min(width - insets.left - insets.right, sizes.gridMaxWidth) - 2 * spacing.screen;
   const gap = mode === 'phone' ? PHONE_TILE_GAP : spacing.screen;
-  const minTileWidth = mode === 'book' ? gridWidth / BOOK_COLUMN_COUNT - gap : MIN_TILE_WIDTH;
+  const textScale = Math.min(useWindowDimensions().fontScale, fontScaleCaps.compact);
+  const minTileWidth = mode === 'book' ? gridWidth / BOOK_COLUMN_COUNT - gap : MIN_TILE_WIDTH * textScale;
   const { itemWidth } = getGridLayout(gridWidth, minTileWidth, gap);
   const isSearching = query.trim() !== '';
   const results = searchOccasions(query);
@@ -49,7 +51,7 @@ export function OccasionPickerScreen({ eventId }: { eventId?: string }): ReactEl
   const header = (
     <>
       <Header
-        title={width < FULL_TITLE_MIN_WIDTH ? 'Pick an occasion' : 'What’s the occasion?'}
+        title={width < FULL_TITLE_MIN_WIDTH * textScale ? 'Pick an occasion' : 'What’s the occasion?'}
         titleVariant="inline"
         leading={eventId ? 'back' : 'close'}
       />

@@ -30,7 +30,7 @@ export function OccasionTile({ occasion, width, caption, onPress }: OccasionTile
           {occasion.name}
         </Text>
         {caption ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={fontScaleCaps.compact}>
             {caption}
           </Text>
         ) : null}

@@ -17,9 +17,9 @@ export function ArtworkBackdrop({ event, height }: { event: EventListing; height
   const artworkHeight = useWindowDimensions().width / CARD_ASPECT_RATIO;
   const [washColor] = getOccasion(event.occasionId).wash;
   const scrimColors = [
-    applyOpacity(washColor, 0.85),
-    applyOpacity(washColor, 0.55),
-    applyOpacity(colors.canvas, 0.72),
+    applyOpacity(washColor, 0.92),
+    applyOpacity(washColor, 0.76),
+    applyOpacity(colors.canvas, 0.8),
     colors.canvas,
   ] as const;
   return (

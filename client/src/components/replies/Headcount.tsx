@@ -6,6 +6,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import { GUEST_STATUSES, hasReplied } from '@/lib/replies/replyText';
 import { formatCount } from '@/lib/text';
 
@@ -28,7 +29,7 @@ export function Headcount({ replies, isPast }: { replies: Replies; isPast: boole
           <Text variant="title" aria-hidden>
             {verb}
           </Text>
-          <Text variant="small">
+          <Text variant="small" maxFontSizeMultiplier={fontScaleCaps.compact}>
             {guests.filter(hasReplied).length} of {formatCount(guests.length, 'guest')} replied{maybeText}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Replies } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
@@ -10,7 +10,11 @@ import { GUEST_STATUSES, STATUS_LABELS } from '@/lib/replies/replyText';
 
 import { STATUS_STYLES } from './StatusBadge';
 
+/** Keeps a chip that wraps onto a line of its own from filling that line. */
+const MAX_CHIP_WIDTH = 124;
+
 export function ReplyFilters({ counts, list }: { counts: Replies['counts']; list: ReplyList }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const statuses = GUEST_STATUSES.filter(
     (status) => status !== 'unsent' || counts.unsent > 0 || list.filter === status,
   );
@@ -25,7 +29,7 @@ export function ReplyFilters({ counts, list }: { counts: Replies['counts']; list
             countColor={STATUS_STYLES[status].textColor}
             isSelected={status === list.filter}
             onPress={() => list.toggleFilter(status)}
-            style={styles.chip}
+            style={[styles.chip, { maxWidth: MAX_CHIP_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -37,5 +41,5 @@ export function ReplyFilters({ counts, list }: { counts: Replies['counts']; list
 const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
-  chip: { flexGrow: 1, maxWidth: '33%', paddingHorizontal: spacing.sm },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

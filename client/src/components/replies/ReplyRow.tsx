@@ -27,6 +27,7 @@ export function ReplyRow({ guest, dishes, onPress }: ReplyRowProps): ReactElemen
       subtitle={subtitle || undefined}
       numberOfLines={2}
       accessibilityLabel={[guest.name, formatStatus(guest), subtitle].filter(Boolean).join(', ')}
+      isTrailingWide
       trailing={<StatusBadge status={guest.status} partySize={guest.partySize} />}
       onPress={() => onPress(guest)}
     />

@@ -40,6 +40,7 @@ export function RecipientRow({ recipient, state, channel, onPress }: RecipientRo
       accessibilityLabel={`${recipient.name}, ${badge.label}`}
       numberOfLines={1}
       leading={<Avatar name={recipient.name} size={sizes.avatarMedium} />}
+      isTrailingWide
       trailing={<Badge icon={state === 'pending' ? CHANNEL_ICONS[channel] : undefined} {...badge} />}
       onPress={onPress}
       style={[styles.row, (state === 'next' || state === 'confirming') && styles.current]}

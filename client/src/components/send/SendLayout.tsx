@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from '
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/ui/EdgeFade';
 import { TextLink } from '@/components/ui/TextLink';
 import { sizes, spacing } from '@/constants/spacing';
 import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
@@ -69,14 +70,17 @@ function RecipientColumn({ footer, recipients, currentIndex, renderRecipient }: 
 
   return (
     <View style={styles.column}>
-      <FlashList
-        ref={listRef}
-        data={recipients}
-        keyExtractor={getRecipientKey}
-        renderItem={renderRecipient}
-        onLoad={() => setIsListLoaded(true)}
-        contentContainerStyle={styles.listContent}
-      />
+      <View style={styles.column}>
+        <FlashList
+          ref={listRef}
+          data={recipients}
+          keyExtractor={getRecipientKey}
+          renderItem={renderRecipient}
+          onLoad={() => setIsListLoaded(true)}
+          contentContainerStyle={styles.listContent}
+        />
+        <EdgeFade edge="bottom" />
+      </View>
       <View style={[styles.columnFooter, { paddingBottom: bottomMargin }]}>{footer}</View>
     </View>
   );
@@ -115,7 +119,7 @@ export function SendLayout(props: SendLayoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  listContent: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  listContent: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   summary: { gap: spacing.md, paddingBottom: spacing.md },
   spacedCard: { paddingTop: spacing.md },
   columns: { flexDirection: 'row' },

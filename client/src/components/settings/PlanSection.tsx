@@ -35,6 +35,7 @@ export function PlanSection(): ReactElement {
           icon={BadgeCheck}
           title="Unlock All"
           subtitle="No limits, for good"
+          isTrailingWide
           trailing={<Badge label="Active" tone="yes" icon={Check} />}
         />
       ) : (
@@ -42,6 +43,7 @@ export function PlanSection(): ReactElement {
           icon={Sparkles}
           title="Free plan"
           subtitle={`One event, ${limits.freeGuestCount} guests`}
+          isTrailingWide
           trailing={
             <Button
               label="Unlock All"

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import { goBack } from '@/hooks/navigation';
 
 import { IconButton } from './IconButton';
@@ -51,6 +52,7 @@ export function Header({
           role="heading"
           variant={TEXT_VARIANT_BY_TITLE_VARIANT[titleVariant]}
           numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleCaps.compact}
           style={isCentered ? styles.centeredTitle : styles.title}
         >
           {title}

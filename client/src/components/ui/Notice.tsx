@@ -5,6 +5,7 @@ import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } f
 
 import { tones } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,15 +30,20 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const isError = tone === 'no';
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     if (isError) AccessibilityInfo.announceForAccessibility(message);
   }, [isError, message]);
 
   return (
-    <View style={[styles.notice, { backgroundColor: tones[tone].background }, style]}>
-      <Icon icon={icon} color={tones[tone].foreground} />
-      <View role={isError ? 'alert' : undefined} accessible style={styles.texts}>
+    <View style={[styles.notice, isLargeText && styles.wrapped, { backgroundColor: tones[tone].background }, style]}>
+      {!isLargeText && <Icon icon={icon} color={tones[tone].foreground} />}
+      <View
+        role={isError ? 'alert' : undefined}
+        accessible
+        style={[styles.texts, isLargeText && styles.fullWidthTexts]}
+      >
         {title ? <Text variant="smallStrong">{title}</Text> : null}
         <Text variant="small" color={title ? 'textOnWash' : 'text'}>
           {message}
@@ -56,5 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.tile,
   },
+  wrapped: { flexWrap: 'wrap', gap: 0 },
+  fullWidthTexts: { flexBasis: '100%' },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

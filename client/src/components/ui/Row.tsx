@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -24,6 +25,8 @@ export interface RowProps extends Pick<
   leading?: ReactNode;
   /** Must not be pressable when the row is: a screen reader cannot reach a nested control. */
   trailing?: ReactNode;
+  /** Moves `trailing` below the titles at large text sizes, as happens to `value`. */
+  isTrailingWide?: boolean;
   isDestructive?: boolean;
   isOnWash?: boolean;
   numberOfLines?: number;
@@ -42,6 +45,7 @@ export function Row({
   hasChevron = false,
   leading,
   trailing,
+  isTrailingWide = false,
   isDestructive = false,
   isOnWash = false,
   numberOfLines = 2,
@@ -51,6 +55,9 @@ export function Row({
   ...pressableProps
 }: RowProps): ReactElement {
   const secondaryColor = isOnWash ? 'textOnWash' : 'textSecondary';
+  const isLargeText = useIsLargeText();
+  const isTrailingStacked = isLargeText && isTrailingWide;
+  const lineLimit = isLargeText ? 2 * numberOfLines : numberOfLines;
   const rowStyle = [styles.row, !!subtitle && styles.twoLines, style];
   const content = (
     <>
@@ -58,21 +65,23 @@ export function Row({
       {icon && hasIconTile && <IconTile icon={icon} tone={isDestructive ? 'no' : undefined} />}
       {icon && !hasIconTile && <Icon icon={icon} color={isDestructive ? colors.danger : colors.textSecondary} />}
       <View style={styles.titles}>
-        <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+        <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} numberOfLines={lineLimit}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color={secondaryColor} numberOfLines={numberOfLines}>
+          <Text variant="small" color={secondaryColor} numberOfLines={lineLimit}>
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeText ? <Text color={secondaryColor}>{value}</Text> : null}
+        {isTrailingStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {value ? (
-        <Text color={secondaryColor} align="right" numberOfLines={numberOfLines} style={styles.value}>
+      {value && !isLargeText ? (
+        <Text color={secondaryColor} align="right" numberOfLines={lineLimit} style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing}
+      {!isTrailingStacked && trailing}
       {hasChevron && <Icon icon={ChevronRight} size={sizes.iconSmall} color={colors.textSecondary} />}
     </>
   );
@@ -100,5 +109,6 @@ const styles = StyleSheet.create({
   },
   twoLines: { minHeight: sizes.rowTwoLines },
   titles: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', paddingVertical: spacing.xs },
   value: { maxWidth: '55%' },
 });

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -39,6 +40,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={fontScaleCaps.heading}
         style={styles.input}
         {...inputProps}
       />

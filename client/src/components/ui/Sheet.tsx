@@ -162,7 +162,7 @@ function MountedSheet({
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <Text id={titleId} role="heading" variant="title">
+        <Text id={titleId} role="heading" variant="title" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -209,7 +209,7 @@ function MountedSheet({
           // The system scrolls a focused field to the scroll view's bottom edge, which the footer would cover.
           style={isKeyboardVisible && { marginBottom: footerHeight }}
         >
-          <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.md : bottomMargin }]}>
+          <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.lg : bottomMargin }]}>
             {header}
             {children}
           </View>

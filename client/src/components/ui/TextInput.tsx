@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { applyOpacity, colors } from '@/constants/colors';
-import { fontScaleCaps, textStyles, type TextVariant } from '@/constants/typography';
+import { getFontScaleCap, textStyles, type TextVariant } from '@/constants/typography';
 
 export const IsInSheetContext = createContext(false);
 
@@ -35,7 +35,7 @@ export function TextInput({ textVariant = 'body', style, ...props }: TextInputPr
       selectionColor={SELECTION_COLOR}
       selectionHandleColor={colors.accent}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={fontScaleCaps.body}
+      maxFontSizeMultiplier={getFontScaleCap(textVariant)}
       // A line height moves single-line text off centre on iOS.
       style={[
         styles.input,

@@ -8,6 +8,8 @@ import { spacing } from '@/constants/spacing';
 import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 import { useBottomMargin } from '@/hooks/ui/useTabBarInset';
 
+import { EdgeFade } from './EdgeFade';
+
 /**
  * Returns the sheet's `footerComponent` and its height. A new component would remount the footer on every render and
  * lose a press in progress, so the component is stable and reads `content` from a store.
@@ -44,11 +46,15 @@ function FooterContent({ store, onLayout }: FooterContentProps): ReactElement {
   const bottomMargin = useBottomMargin();
   return (
     <View onLayout={onLayout} style={[styles.footer, { paddingBottom: bottomMargin }]}>
+      <View style={styles.fadeAnchor}>
+        <EdgeFade edge="bottom" color={colors.card} />
+      </View>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fadeAnchor: { position: 'absolute', top: -spacing.xl, left: 0, right: 0, height: spacing.xl, pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, gap: spacing.md, backgroundColor: colors.card },
 });
