@@ -11,7 +11,7 @@ export { FakeError } from '../dev/fakeApi/state';
 export const TEST_PASSWORD = 'correct horse battery';
 
 type GuestSeed = Pick<Guest, 'name'> & Partial<Guest> & { reply?: Partial<GuestReply> };
-type EventSeed = Partial<EventFields> & { isSent?: boolean; guests?: GuestSeed[] };
+export type EventSeed = Partial<EventFields> & { isSent?: boolean; guests?: GuestSeed[] };
 
 /** Points the test device at a new in-memory API that has one account, and leaves the device signed out. */
 export function connectFakeApi({ isUnlocked = false } = {}) {

@@ -41,6 +41,7 @@ export const eventRoutes: FakeRoutes = {
       account.deletedIds.add(params.eventId);
     },
   },
+  '/events/{eventId}/summary': { get: (request) => toSummary(getRequestedEvent(request)) },
   '/events/{eventId}/guests': {
     post(request) {
       const event = getRequestedEvent(request);

@@ -39,6 +39,10 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+export function isGoneError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 410;
+}
+
 /** True when the server refused the request itself, so that sending it again unchanged cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);

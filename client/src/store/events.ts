@@ -67,6 +67,11 @@ export function isListedEvent(document: EventDocument): boolean {
   return !document.isDeleted && !isUntouchedDraft(document);
 }
 
+/** Whether the server counts the event as sent or past, which uses up the free plan's one event. */
+export function isSentEvent({ base, isDeleted }: EventDocument): boolean {
+  return !isDeleted && base.metadata !== null && base.metadata.status !== 'draft';
+}
+
 export function getEventFields(eventId: string): EventFields | undefined {
   const document = eventStore.getRecord(eventId);
   return document && !document.isDeleted ? getContent(document) : undefined;

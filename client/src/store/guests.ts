@@ -3,7 +3,7 @@ import { createDocument, getContent, type SyncDocument } from '@/lib/sync/docume
 import { guestsRules, type GuestsContent } from '@/lib/sync/rules';
 
 import { createDocumentStore } from './documentStore';
-import { keepDraft } from './events';
+import { getEventFields, keepDraft } from './events';
 
 export type GuestsDocument = SyncDocument<GuestsContent>;
 
@@ -17,7 +17,9 @@ export function getGuests(eventId: string): Guest[] {
   return (document ? getContent(document) : NO_GUESTS).guests;
 }
 
+/** Does nothing when the event no longer exists: an Undo or a purchase can finish after a deletion or a sign-out. */
 export function editGuests(eventId: string, edit: (guests: Guest[]) => Guest[]): void {
+  if (!getEventFields(eventId)) return;
   keepDraft(eventId);
   if (!guestsStore.getRecord(eventId)) {
     guestsStore.setRecord(eventId, createDocument(eventId, { revision: 0, content: NO_GUESTS, metadata: null }));

@@ -1,24 +1,26 @@
-import { create } from 'zustand';
-
 import type { GuestMerge } from '@/lib/guests/mergeDuplicateGuests';
 
 import type { StoredPerson } from './people';
+import { createRecordStore } from './recordStore';
 
 export type MergeReport = GuestMerge<StoredPerson>;
 
-/** The merges that the host has not dismissed yet, by event or list ID. */
-export const useMergeReportStore = create<Record<string, MergeReport[]>>(() => ({}));
+/** The merges that the host has not dismissed yet, by event or list ID. Stored, since a background sync can merge. */
+export const mergeReportStore = createRecordStore<MergeReport[]>('mergeReports');
+
+function getMergeReports(targetId: string): MergeReport[] {
+  return mergeReportStore.getRecord(targetId) ?? [];
+}
 
 export function addMergeReports(targetId: string, merges: MergeReport[]): void {
-  useMergeReportStore.setState((reports) => ({ [targetId]: [...merges, ...(reports[targetId] ?? [])] }));
+  if (merges.length > 0) mergeReportStore.setRecord(targetId, [...merges, ...getMergeReports(targetId)]);
 }
 
 export function removeMergeReport(targetId: string, merge: MergeReport): void {
-  useMergeReportStore.setState((reports) => ({
-    [targetId]: reports[targetId]?.filter((other) => other !== merge) ?? [],
-  }));
+  const otherMerges = getMergeReports(targetId).filter((other) => other !== merge);
+  mergeReportStore.setRecord(targetId, otherMerges);
 }
 
 export function clearMergeReports(targetId: string): void {
-  useMergeReportStore.setState({ [targetId]: [] });
+  mergeReportStore.deleteRecord(targetId);
 }

@@ -8,7 +8,7 @@ export interface PasteDraft extends Corrections {
 
 export const EMPTY_PASTE_DRAFT: PasteDraft = { text: '', ...NO_CORRECTIONS };
 
-/** By event or list ID, so that leaving the screen loses nothing. Kept in memory: the text can exceed a storage row. */
+/** By event or list ID, so that leaving the screen loses nothing. Kept in memory: the text can reach 2 MB. */
 export const usePasteDraftStore = create<Record<string, PasteDraft>>(() => ({}));
 
 export function editPasteDraft(targetId: string, edit: (draft: PasteDraft) => Partial<PasteDraft>): void {

@@ -43,7 +43,12 @@ export async function adoptSignedOutRecords(accountId: string): Promise<void> {
 
 export async function deleteOwnerRecords(accountId: string): Promise<void> {
   await flushWrites();
-  const keys = await listKeys(getOwnerPrefix(accountId));
+  const prefix = getOwnerPrefix(accountId);
+  // A failed write stays queued, and would bring its record back.
+  for (const key of queuedWrites.keys()) {
+    if (key.startsWith(prefix)) queuedWrites.delete(key);
+  }
+  const keys = await listKeys(prefix);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 

@@ -7,6 +7,7 @@ export type Records<Value> = Readonly<Record<string, Value>>;
 export interface RecordStore<Value> {
   useRecords: UseBoundStore<StoreApi<Records<Value>>>;
   getRecord(id: string): Value | undefined;
+  listIds(): string[];
   listRecords(): Value[];
   setRecord(id: string, value: Value): void;
   /** Sets several records with one notification to subscribers. */
@@ -31,6 +32,7 @@ export function createRecordStore<Value>(collection: string): RecordStore<Value>
   return {
     useRecords,
     getRecord: (id) => useRecords.getState()[id],
+    listIds: () => Object.keys(useRecords.getState()),
     listRecords: () => Object.values(useRecords.getState()),
     setRecord: (id, value) => setRecords({ [id]: value }),
     setRecords,

@@ -26,7 +26,8 @@ interface StoredQueue {
 /** After this interval, reminding again is a new round that includes the guests reminded before. */
 const RESUME_INTERVAL_MS = 3 * 24 * 60 * 60 * 1000;
 
-const queueStore = createRecordStore<StoredQueue>('sendQueues');
+/** By `<event ID>:<kind>`. */
+export const sendQueueStore = createRecordStore<StoredQueue>('sendQueues');
 
 function getRecordId({ eventId, kind }: QueueKey): string {
   return `${eventId}:${kind}`;
@@ -41,15 +42,15 @@ function serializeEventDetails(eventId: string): string {
 
 function saveQueue(key: QueueKey, queue: SendQueue): void {
   const eventDetails = serializeEventDetails(key.eventId);
-  queueStore.setRecord(getRecordId(key), { queue, updatedAt: Date.now(), eventDetails });
+  sendQueueStore.setRecord(getRecordId(key), { queue, updatedAt: Date.now(), eventDetails });
 }
 
 export function getSendQueue(key: QueueKey): SendQueue {
-  return queueStore.getRecord(getRecordId(key))?.queue ?? EMPTY_QUEUE;
+  return sendQueueStore.getRecord(getRecordId(key))?.queue ?? EMPTY_QUEUE;
 }
 
 export function useSendQueue(key: QueueKey): SendQueue {
-  return queueStore.useRecords((records) => records[getRecordId(key)]?.queue ?? EMPTY_QUEUE);
+  return sendQueueStore.useRecords((records) => records[getRecordId(key)]?.queue ?? EMPTY_QUEUE);
 }
 
 export function dispatchQueueAction(key: QueueKey, action: QueueAction): void {
@@ -58,7 +59,7 @@ export function dispatchQueueAction(key: QueueKey, action: QueueAction): void {
 
 /** The queue that the host left unfinished, if its progress still applies. */
 export function findResumableQueue(key: QueueKey): SendQueue | null {
-  const stored = queueStore.getRecord(getRecordId(key));
+  const stored = sendQueueStore.getRecord(getRecordId(key));
   if (!stored || isQueueFinished(stored.queue)) return null;
   const isRecent = Date.now() - stored.updatedAt < RESUME_INTERVAL_MS;
   return isRecent && stored.eventDetails === serializeEventDetails(key.eventId) ? stored.queue : null;

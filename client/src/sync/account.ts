@@ -8,9 +8,12 @@ import { getDeviceServices } from '@/device/services';
 import { hasLocalEdits, type SyncDocument } from '@/lib/sync/document';
 import { deleteUntouchedDrafts } from '@/store/events';
 import { useNetworkStore } from '@/store/network';
+import { deleteOrphanedRecords } from '@/store/orphanedRecords';
 import { adoptSignedOutRecords, deleteOwnerRecords } from '@/store/recordStorage';
 import { loadRecordStores } from '@/store/recordStore';
 import { expireSession, replaceToken, useSessionStore, type SessionAccount } from '@/store/session';
+import { thankYouDraftStore, usePhotoUploadStore } from '@/store/thankYouDrafts';
+import { hideToast } from '@/store/toast';
 
 import { listEventIdsWithSentChanges } from './sentRecords';
 import { runInSyncQueue } from './syncQueue';
@@ -26,15 +29,14 @@ export async function restoreSession(): Promise<void> {
   if (!account) await tokenStorage.deleteToken();
   const [token] = await Promise.all([tokenStorage.getToken(), openAccountData(account)]);
   deleteUntouchedDrafts();
+  deleteOrphanedRecords();
   useSessionStore.setState({ token, account });
 }
 
 /** Signs in. Drafts and lists made while signed out join the account. */
 export async function startSession({ token, user }: { token: string; user: User }): Promise<void> {
   const account = { id: user.id, email: user.email };
-  if (account.id !== useSessionStore.getState().account?.id) {
-    await switchAccount(account, () => adoptSignedOutRecords(account.id));
-  }
+  if (account.id !== useSessionStore.getState().account?.id) await switchAccount(account);
   queryClient.setQueryData(queryKeys.account, user);
   await replaceToken(token);
 }
@@ -42,24 +44,31 @@ export async function startSession({ token, user }: { token: string; user: User 
 /** Signs out on this device, and deletes the account's data from it. */
 export async function endSession(): Promise<void> {
   const { account } = useSessionStore.getState();
-  if (account) await switchAccount(null, () => deleteOwnerRecords(account.id));
+  if (!account) return;
+  await switchAccount(null);
+  // Last, because until the switch a write can still store a record for the account.
+  await deleteOwnerRecords(account.id);
 }
 
 /** The number of events and lists with changes that signing out would lose. */
 export function countUnsyncedDocuments(): number {
   const documents = documentStores.flatMap((store) => store.listRecords() as SyncDocument<unknown, unknown>[]);
   const changedIds = documents.filter((document) => hasLocalEdits(document) || document.isDeleted).map(({ id }) => id);
-  return new Set([...changedIds, ...listEventIdsWithSentChanges()]).size;
+  return new Set([...changedIds, ...listEventIdsWithSentChanges(), ...thankYouDraftStore.listIds()]).size;
 }
 
-async function switchAccount(account: SessionAccount | null, prepareStorage: () => Promise<void>): Promise<void> {
+async function switchAccount(account: SessionAccount | null): Promise<void> {
   await expireSession();
   abortActiveRequests();
   await runInSyncQueue(async () => {
-    await prepareStorage();
+    if (account) await adoptSignedOutRecords(account.id);
     await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
     await openAccountData(account);
+    deleteOrphanedRecords();
+    usePhotoUploadStore.setState({}, true);
     useNetworkStore.setState(useNetworkStore.getInitialState());
+    // A toast can name a guest, and hold an Undo for the previous account's data.
+    hideToast();
     useSessionStore.setState({ account });
   });
 }

@@ -1,4 +1,5 @@
 import type { ServerVersion } from '@/lib/sync/document';
+import type { MergeInput } from '@/lib/sync/mergeContent';
 import type { DocumentStore } from '@/store/documentStore';
 
 /** What differs between the kinds of document: their requests, and the consequences of a deletion. */
@@ -11,6 +12,8 @@ export interface DocumentEndpoint<Content, Metadata> {
   ): Promise<ServerVersion<Content, Metadata>>;
   /** Reads the `current` member of a revision conflict. */
   parseCurrent(current: unknown): ServerVersion<Content, Metadata>;
+  /** Called when a server version was merged with this device's unsynced edits. */
+  handleMerged?(id: string, input: MergeInput<Content>): void;
   /** Called when the server no longer has the document, whichever device deleted it. */
   handleGone(id: string): void;
   deletion?: {

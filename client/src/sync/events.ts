@@ -1,13 +1,14 @@
 import { callApi } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { isGoneError } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
 import type { EventDetail, EventFields, EventMetadata, EventSummary, Schemas } from '@/api/types';
 import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
 import { getGuestChanges } from '@/lib/sync/guestChanges';
-import type { GuestsContent } from '@/lib/sync/rules';
-import { draftStepStore } from '@/store/draftSteps';
+import { mergeGuestVersions, type GuestsContent } from '@/lib/sync/rules';
 import { createDraft, eventStore, getEventFields, keepDraft } from '@/store/events';
 import { editGuests, getGuests, guestsStore } from '@/store/guests';
+import { addMergeReports } from '@/store/mergeReports';
+import { deleteOrphanedRecords } from '@/store/orphanedRecords';
 import { addSyncNotice } from '@/store/syncNotices';
 
 import type { DocumentEndpoint } from './documentEndpoint';
@@ -48,14 +49,23 @@ const guestsEndpoint: DocumentEndpoint<GuestsContent, null> = {
     );
   },
   parseCurrent: (current) => toGuestsVersion(current as GuestsBody),
+  handleMerged: (id, input) => addMergeReports(id, mergeGuestVersions(input).duplicateMerges),
   handleGone: removeEvent,
 };
 
-/** Uploads an event, then its guests, which the server accepts only for an event that it has stored. */
+export function uploadEventFields(eventId: string): Promise<void> {
+  return uploadDocument(eventEndpoint, eventId);
+}
+
 export async function uploadEvent(eventId: string): Promise<void> {
-  await uploadDocument(eventEndpoint, eventId);
+  await uploadEventFields(eventId);
+  if (canUploadGuests(eventId)) await uploadDocument(guestsEndpoint, eventId);
+}
+
+/** The server accepts guests only for an event that it has stored. */
+export function canUploadGuests(eventId: string): boolean {
   const document = eventStore.getRecord(eventId);
-  if (document && document.base.revision > 0 && !document.isDeleted) await uploadDocument(guestsEndpoint, eventId);
+  return document !== undefined && document.base.revision > 0 && !document.isDeleted;
 }
 
 /** Downloads every event, and the changed guests of those not past. A past event's guests are fetched on first use. */
@@ -69,15 +79,33 @@ export async function downloadEvents(): Promise<void> {
   for (const { id, status, guestsRevision } of events) {
     const guestsDocument = guestsStore.getRecord(id);
     const isNeeded = status !== 'past' || guestsDocument !== undefined;
-    if (isNeeded && guestsRevision !== (guestsDocument?.base.revision ?? 0)) await downloadEvent(id);
+    if (isNeeded && guestsRevision !== (guestsDocument?.base.revision ?? 0)) await downloadEventWithGuests(id);
   }
 }
 
+/** Downloads an event, and its guests only when the device's copy of them is missing or stale. */
 export async function downloadEvent(eventId: string): Promise<void> {
-  try {
+  const guestsRevision = guestsStore.getRecord(eventId)?.base.revision;
+  if (guestsRevision === undefined) return downloadEventWithGuests(eventId);
+  await runEventDownload(eventId, async () => {
+    const summary = await callApi((api) => api.GET('/events/{eventId}/summary', { params: { path: { eventId } } }));
+    if (summary.guestsRevision !== guestsRevision) await downloadEventWithGuests(eventId);
+    else receiveVersions(eventEndpoint, { [eventId]: toEventVersion(summary) });
+  });
+}
+
+function downloadEventWithGuests(eventId: string): Promise<void> {
+  return runEventDownload(eventId, async () => {
     receiveEvent(await callApi((api) => api.GET('/events/{eventId}', { params: { path: { eventId } } })));
+  });
+}
+
+/** Removes the event when the server answers that it was deleted. */
+async function runEventDownload(eventId: string, download: () => Promise<void>): Promise<void> {
+  try {
+    await download();
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 410)) throw error;
+    if (!isGoneError(error)) throw error;
     removeEvent(eventId);
   }
 }
@@ -103,15 +131,14 @@ function removeEvent(eventId: string): void {
     addSyncNotice({ kind: 'keptAsCopy', subject: 'event', documentId: eventId, copyId, name: fields.title });
   }
   eventStore.deleteRecord(eventId);
-  guestsStore.deleteRecord(eventId);
-  draftStepStore.deleteRecord(eventId);
+  deleteOrphanedRecords();
   queryClient.removeQueries({ queryKey: queryKeys.replies(eventId) });
   queryClient.removeQueries({ queryKey: queryKeys.thankYou(eventId) });
 }
 
 export function deleteEvent(eventId: string): void {
   eventStore.markDeleted(eventId);
-  if (!eventStore.getRecord(eventId)) guestsStore.deleteRecord(eventId);
+  deleteOrphanedRecords();
 }
 
 function toEventVersion(summary: EventSummary): ServerVersion<EventFields, EventMetadata> {

@@ -1,9 +1,11 @@
 import { callApi } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { isGoneError } from '@/api/errors';
 import type { GuestList } from '@/api/types';
 import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
-import type { ListContent } from '@/lib/sync/rules';
+import { mergeListVersions, type ListContent } from '@/lib/sync/rules';
 import { createList, getList, listStore } from '@/store/lists';
+import { addMergeReports } from '@/store/mergeReports';
+import { deleteOrphanedRecords } from '@/store/orphanedRecords';
 import { addSyncNotice } from '@/store/syncNotices';
 
 import type { DocumentEndpoint } from './documentEndpoint';
@@ -17,6 +19,7 @@ const listEndpoint: DocumentEndpoint<ListContent, null> = {
     return toListVersion(await callApi((api) => api.PUT('/lists', { body })));
   },
   parseCurrent: (current) => toListVersion(current as GuestList),
+  handleMerged: (id, input) => addMergeReports(id, mergeListVersions(input).duplicateMerges),
   handleGone: removeList,
   deletion: {
     uploadDeletion: (id, baseRevision) =>
@@ -47,7 +50,7 @@ export async function downloadList(listId: string): Promise<void> {
     const list = await callApi((api) => api.GET('/lists/{listId}', { params: { path: { listId } } }));
     receiveVersions(listEndpoint, { [listId]: toListVersion(list) });
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 410)) throw error;
+    if (!isGoneError(error)) throw error;
     removeList(listId);
   }
 }
@@ -66,6 +69,7 @@ function removeList(listId: string): void {
     });
   }
   listStore.deleteRecord(listId);
+  deleteOrphanedRecords();
 }
 
 function toListVersion({ revision, name, entries }: GuestList): ServerVersion<ListContent, null> {

@@ -4,6 +4,7 @@ import { getDefaultAudience } from '@/lib/send/audience';
 import type { Recipient } from '@/lib/send/recipients';
 import { dispatchQueueAction, findResumableQueue, openSendQueue, type QueueKey } from '@/store/sendQueues';
 
+import { fetchReplies } from './replies';
 import { uploadSentRecords } from './sentRecords';
 import { runInSyncQueue } from './syncQueue';
 import { syncEvent } from './syncRun';
@@ -25,7 +26,7 @@ export async function prepareSend(key: QueueKey): Promise<PreparedSend> {
   const links =
     kind === 'cancellation' ? null : await callApi((api) => api.POST('/events/{eventId}/links', { params }));
   const [replies] = await Promise.all([
-    callApi((api) => api.GET('/events/{eventId}/replies', { params })),
+    fetchReplies(eventId),
     // Issuing links raises the event's revision.
     syncEvent(eventId),
   ]);

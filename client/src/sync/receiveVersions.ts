@@ -1,12 +1,19 @@
 import isEqual from 'fast-deep-equal';
 
-import { createDocument, rebaseDocument, type ServerVersion, type SyncDocument } from '@/lib/sync/document';
+import {
+  createDocument,
+  getContent,
+  hasLocalEdits,
+  rebaseDocument,
+  type ServerVersion,
+  type SyncDocument,
+} from '@/lib/sync/document';
 
 import type { DocumentEndpoint } from './documentEndpoint';
 
 /** Merges server versions, given by document ID, into the store. */
 export function receiveVersions<Content, Metadata>(
-  { store, deletion }: DocumentEndpoint<Content, Metadata>,
+  { store, deletion, handleMerged }: DocumentEndpoint<Content, Metadata>,
   versions: Record<string, ServerVersion<Content, Metadata>>,
 ): void {
   const updates: Record<string, SyncDocument<Content, Metadata>> = {};
@@ -20,6 +27,9 @@ export function receiveVersions<Content, Metadata>(
       const isDeleted = document.isDeleted && isEqual(remote.content, document.pendingUpload);
       if (document.isDeleted && !isDeleted) restoredIds.push(id);
       updates[id] = { ...rebaseDocument(document, remote, store.rules), isDeleted };
+      if (hasLocalEdits(document)) {
+        handleMerged?.(id, { base: document.base.content, local: getContent(document), remote: remote.content });
+      }
     } else if (!isEqual(remote.metadata, document.base.metadata)) {
       updates[id] = { ...document, base: { ...document.base, metadata: remote.metadata } };
     }

@@ -2,9 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import { callApi } from '@/api/client';
 import { isRefusal } from '@/api/errors';
-import { queryClient, queryKeys } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { createRecordStore } from '@/store/recordStore';
+
+import { refreshReplies } from './replies';
 
 export type SentChange =
   | { type: 'recordAdded'; record: Schemas['SentRecordRequest'] }
@@ -45,7 +46,7 @@ export async function uploadSentRecords(): Promise<void> {
       if (!isRefusal(error)) throw error;
     }
     outboxStore.deleteRecord(id);
-    void queryClient.invalidateQueries({ queryKey: queryKeys.replies(eventId) });
+    void refreshReplies(eventId);
   }
 }
 

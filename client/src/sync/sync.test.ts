@@ -1,65 +1,39 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setDevSettings } from '@test/device';
-import { connectFakeApi, FakeError, seedEvent, signInToFakeApi } from '@test/fakeApi';
+import { FakeError, signInToFakeApi } from '@test/fakeApi';
+import {
+  createEditedDraft,
+  createGuest,
+  deleteOnOtherDevice,
+  DESIGN,
+  editOnOtherDevice,
+  relaunchApp,
+  startWithEvent,
+} from '@test/sync';
 
 import { OfflineError } from '@/api/errors';
 import { createDraft, editEvent, eventStore, getEventFields, saveHeldEdits } from '@/store/events';
 import { editGuests, getGuests, guestsStore } from '@/store/guests';
 import { createList, editList, getList, listStore } from '@/store/lists';
+import { mergeReportStore } from '@/store/mergeReports';
+import { toListEntry } from '@/store/people';
 import { flushWrites, useStorageStore } from '@/store/recordStorage';
-import { useSessionStore } from '@/store/session';
 import { syncNoticeStore } from '@/store/syncNotices';
 
-import { countUnsyncedDocuments, endSession, restoreSession, startSession } from './account';
 import { deleteEvent } from './events';
 import { refreshAll } from './syncLoop';
 import { syncEvent } from './syncRun';
 
-const DESIGN = { occasionId: 'barbecue', designId: 'barbecue-dusk', timezone: 'America/New_York' };
-
-function createGuest(name, lastDigit) {
-  return { id: `guest-${name}`, name, phone: `+1202555015${lastDigit}`, email: null, note: '', source: 'manual' };
-}
-
-function createEditedDraft(title) {
-  const id = createDraft(DESIGN);
-  editEvent(id, { title });
-  return id;
-}
-
-function editOnOtherDevice(event, changes) {
-  Object.assign(event, { fields: { ...event.fields, ...changes }, revision: event.revision + 1 });
-}
-
-function deleteOnOtherDevice(account, id) {
-  account.events.delete(id);
-  account.lists.delete(id);
-  account.deletedIds.add(id);
-}
-
-async function startWithEvent(seed) {
-  const { api, account } = await signInToFakeApi();
-  const event = seedEvent(account, seed);
-  await refreshAll();
-  return { api, account, event };
-}
-
-async function relaunch() {
-  await flushWrites();
-  eventStore.useRecords.setState({}, true);
-  await restoreSession();
-}
-
 describe('on the device', () => {
   test('an edit survives a relaunch', async () => {
     const id = createEditedDraft('Half a sent');
-    await relaunch();
+    await relaunchApp();
     expect(getEventFields(id).title).toBe('Half a sent');
   });
 
   test('an untouched draft is gone after a relaunch', async () => {
     createDraft(DESIGN);
-    await relaunch();
+    await relaunchApp();
     expect(eventStore.listRecords()).toEqual([]);
   });
 
@@ -76,7 +50,7 @@ describe('on the device', () => {
   test('a failed write is made with the next one', async () => {
     AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
     const id = createEditedDraft('Picnic');
-    await relaunch();
+    await relaunchApp();
     expect(getEventFields(id).title).toBe('Picnic');
   });
 
@@ -116,6 +90,26 @@ describe('uploading', () => {
     editGuests(event.id, () => [{ ...createGuest('Annie', 1), note: 'Bring the dog' }]);
     await refreshAll();
     expect(event.guests).toEqual([{ ...createGuest('Ann', 1), note: 'Bring the dog' }]);
+  });
+
+  test('a guest merged during a sync is reported', async () => {
+    const { event } = await startWithEvent();
+    Object.assign(event, { guests: [createGuest('Ann', 1)], guestsRevision: 1 });
+    editGuests(event.id, () => [createGuest('Annie', 1)]);
+    await refreshAll();
+    expect(mergeReportStore.getRecord(event.id)).toMatchObject([
+      { kept: { name: 'Ann' }, duplicate: { name: 'Annie' } },
+    ]);
+  });
+
+  test('a list entry merged during a sync is reported', async () => {
+    const { account } = await signInToFakeApi();
+    const listId = createList({ name: 'Family', entries: [] });
+    await refreshAll();
+    Object.assign(account.lists.get(listId), { entries: [toListEntry(createGuest('Ann', 1))], revision: 2 });
+    editList(listId, (list) => ({ ...list, entries: [toListEntry(createGuest('Annie', 1))] }));
+    await refreshAll();
+    expect(mergeReportStore.getRecord(listId)).toMatchObject([{ kept: { name: 'Ann' }, duplicate: { name: 'Annie' } }]);
   });
 
   test('a document that the server fails on does not block the rest', async () => {
@@ -220,53 +214,5 @@ describe('deleting', () => {
     editList(listId, (list) => ({ ...list, name: 'Cousins' }));
     await refreshAll();
     expect([getList(listId), getList(listStore.listRecords()[0].id).name]).toEqual([undefined, 'Cousins']);
-  });
-});
-
-describe('sessions', () => {
-  test('signing in adopts the drafts made while signed out', async () => {
-    const id = createEditedDraft('Picnic');
-    const { account } = await signInToFakeApi();
-    await refreshAll();
-    expect(account.events.get(id).fields.title).toBe('Picnic');
-  });
-
-  test('being offline signs nobody out', async () => {
-    const { account } = await signInToFakeApi();
-    setDevSettings({ network: 'offline' });
-    await refreshAll();
-    expect(useSessionStore.getState().token).toBe(account.token);
-  });
-
-  test('a 401 keeps unsynced edits for the same account', async () => {
-    const { account, event } = await startWithEvent();
-    account.token = 'renewed';
-    editEvent(event.id, { title: 'Picnic' });
-    await refreshAll();
-    expect(useSessionStore.getState().token).toBeNull();
-    await startSession(account);
-    await refreshAll();
-    expect(event.fields.title).toBe('Picnic');
-  });
-
-  test('another account that signs in after a 401 sees nothing of the first', async () => {
-    const { account } = await startWithEvent();
-    account.token = 'revoked';
-    await refreshAll();
-    await startSession(connectFakeApi().account);
-    expect(eventStore.listRecords()).toEqual([]);
-  });
-
-  test('signing out deletes the account’s data from the device', async () => {
-    await startWithEvent({ guests: [{ name: 'Ann' }] });
-    await endSession();
-    await flushWrites();
-    expect(await AsyncStorage.getAllKeys()).toEqual(['v1/account']);
-  });
-
-  test('an event and its guests count as one unsynced document', async () => {
-    await signInToFakeApi();
-    editGuests(createEditedDraft('Picnic'), () => [createGuest('Ann', 1)]);
-    expect(countUnsyncedDocuments()).toBe(1);
   });
 });

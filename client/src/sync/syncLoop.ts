@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
 
 import { connectLiveUpdates } from '@/api/liveUpdates';
-import { queryClient, queryKeys } from '@/api/queryClient';
 import type { ChangeNotice } from '@/api/types';
 import { getDeviceServices } from '@/device/services';
 import { getRetryDelayMs } from '@/lib/backoff';
@@ -11,6 +10,7 @@ import { listStore } from '@/store/lists';
 import { useNetworkStore } from '@/store/network';
 import { useSessionStore } from '@/store/session';
 
+import { refreshReplies } from './replies';
 import { runInSyncQueue } from './syncQueue';
 import { documentStores, hasUploadableChanges, runSync, type DownloadScope } from './syncRun';
 
@@ -84,7 +84,7 @@ function handleChangeNotice({ subject, id, revision }: ChangeNotice): void {
     void refreshAll();
     return;
   }
-  if (subject !== 'list') void queryClient.invalidateQueries({ queryKey: queryKeys.replies(id) });
+  if (subject !== 'list') void refreshReplies(id);
   // Queued behind the upload that may have caused this notice, so that a device skips the echo of its own write.
   void runInSyncQueue(async () => {
     const store = { event: eventStore, guests: guestsStore, list: listStore, replies: null }[subject];
@@ -100,12 +100,15 @@ function queueRun(): Promise<boolean> {
     const scope = nextScope;
     nextScope = createEmptyScope();
     queuedRun = null;
-    if (useSessionStore.getState().token === null) return false;
+    const { token } = useSessionStore.getState();
+    if (token === null) return false;
     cancelTimer();
     const isSuccess = await runSync(scope).then(
       () => true,
       () => false,
     );
+    // The outcome and scope of a run whose session has ended must not carry over to the next session.
+    if (token !== useSessionStore.getState().token) return false;
     handleRunEnd(isSuccess, scope);
     return isSuccess;
   });

@@ -1,12 +1,12 @@
 import { ApiError, OfflineError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
-import { needsUpload } from '@/lib/sync/document';
+import { needsUpload, type Refusal } from '@/lib/sync/document';
 import { eventStore } from '@/store/events';
 import { guestsStore } from '@/store/guests';
 import { listStore } from '@/store/lists';
 import { useSessionStore } from '@/store/session';
 
-import { downloadEvent, downloadEvents, uploadEvent } from './events';
+import { canUploadGuests, downloadEvent, downloadEvents, uploadEvent, uploadEventFields } from './events';
 import { downloadList, downloadLists, uploadList } from './lists';
 import { uploadSentRecords } from './sentRecords';
 import { runInSyncQueue } from './syncQueue';
@@ -22,26 +22,19 @@ export interface DownloadScope {
 
 type SyncStep = () => Promise<void>;
 
+/** Must be false whenever a run would upload nothing, or the loop would schedule runs without end. */
 export function hasUploadableChanges(): boolean {
-  return documentStores.some((store) =>
-    store.listRecords().some((document) => needsUpload(document) && !document.refusal),
-  );
+  const guestsDocuments = guestsStore.listRecords().filter(({ id }) => canUploadGuests(id));
+  const documents = [...eventStore.listRecords(), ...guestsDocuments, ...listStore.listRecords()];
+  return documents.some((document) => needsUpload(document) && !document.refusal);
 }
 
 /** One pass of the loop. A failing step does not block the others; the first error is rethrown at the end. */
 export async function runSync({ isFull, eventIds, listIds }: DownloadScope): Promise<void> {
   if (isFull) clearRefusals();
   const uploads: SyncStep[] = [
-    ...eventStore.listRecords().map(
-      ({ id }) =>
-        () =>
-          uploadEvent(id),
-    ),
-    ...listStore.listRecords().map(
-      ({ id }) =>
-        () =>
-          uploadList(id),
-    ),
+    ...eventStore.listIds().map((id) => () => uploadEvent(id)),
+    ...listStore.listIds().map((id) => () => uploadList(id)),
     uploadSentRecords,
   ];
   const downloads: SyncStep[] = [
@@ -71,10 +64,23 @@ export function syncEvent(eventId: string): Promise<void> {
   return runInSyncQueue(async () => {
     clearRefusals(eventId);
     await uploadEvent(eventId);
-    const refusal = eventStore.getRecord(eventId)?.refusal ?? guestsStore.getRecord(eventId)?.refusal;
-    if (refusal) throw new ApiError(refusal.code.endsWith('_limit') ? 402 : 422, refusal);
+    throwIfRefused(eventStore.getRecord(eventId));
+    throwIfRefused(guestsStore.getRecord(eventId));
     await downloadEvent(eventId);
   });
+}
+
+/** Uploads the event's own fields. Unlike `syncEvent`, it succeeds while the server refuses the event's guests. */
+export function syncEventFields(eventId: string): Promise<void> {
+  return runInSyncQueue(async () => {
+    await uploadEventFields(eventId);
+    throwIfRefused(eventStore.getRecord(eventId));
+  });
+}
+
+function throwIfRefused(document: { refusal: Refusal | null } | undefined): void {
+  const refusal = document?.refusal;
+  if (refusal) throw new ApiError(refusal.code.endsWith('_limit') ? 402 : 422, refusal);
 }
 
 /** Lets refused documents be uploaded again: the cause, such as the plan, may have changed on the server. */

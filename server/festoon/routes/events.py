@@ -28,6 +28,12 @@ async def get_event(session: SessionDep, event: EventDep) -> EventDetail:
     return await event_summaries.load_event_detail(session, event)
 
 
+@router.get("/{eventId}/summary", responses=document_errors(404, 410))
+async def get_event_summary(session: SessionDep, event: EventDep) -> EventSummary:
+    """The event without its guests, which need downloading only when `guestsRevision` differs."""
+    return await event_summaries.load_event_summary(session, event)
+
+
 @router.put("/{eventId}", responses=document_errors(404, 410, conflict=EventConflict))
 async def save_event(
     event_id: EventId, request: SaveEventRequest, session: SessionDep, user: UserDep

@@ -177,6 +177,14 @@ def test_deleted_dish_releases_its_claims(host, claimed_dish):
     assert host.get_replies(event_id)["guests"][0]["claims"] == []
 
 
+def test_summary_is_the_event_without_its_guests(host):
+    path = f"/events/{host.create_invited_event(build_guests(2)).id}"
+    event = read_json(host.get(path))
+
+    del event["guests"]
+    assert read_json(host.get(f"{path}/summary")) == event
+
+
 def test_summary_totals_the_guests(host):
     names = ["Ann", "Bo", "Cy", "Di", "Ed", "Flo", "Gus", "Hal"]
     event = host.create_invited_event([build_guest(name=name) for name in names])

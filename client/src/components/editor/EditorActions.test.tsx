@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
 import { pressButton, renderEditor, typeText, waitForSync } from '@test/editor';
+import { createGuest, deleteOnOtherDevice } from '@test/sync';
+
+import { editGuests } from '@/store/guests';
 
 const renderSentEvent = () => renderEditor({ isSent: true, place: 'Home', guests: [{ name: 'Ann' }] });
 
@@ -41,6 +44,22 @@ describe('an event whose links are issued', () => {
     typeText('Place', 'The park');
     await saveChanges();
     expect(screen.getByText('Your guests haven’t been told about the new place.')).toBeOnTheScreen();
+  });
+
+  it('offers the update while the plan refuses the guests', async () => {
+    const { event } = await renderEditor({ isSent: true }, { isUnlocked: false });
+    act(() => editGuests(event.id, () => ['Ann', 'Bo', 'Cy', 'Dee'].map(createGuest)));
+    typeText('Place', 'The park');
+    await saveChanges();
+    expect(screen.getByText('Tell your guests?')).toBeOnTheScreen();
+  });
+
+  it('offers no update when the save finds the event deleted', async () => {
+    const { account, event } = await renderSentEvent();
+    typeText('Place', 'The park');
+    deleteOnOtherDevice(account, event.id);
+    await saveChanges();
+    expect(screen.queryByText('Tell your guests?')).toBeNull();
   });
 
   it('discards edits after confirmation', async () => {

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/spacing';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useEventMetadata } from '@/hooks/events/useEvent';
 import { requestUnlock } from '@/hooks/unlock/requestUnlock';
-import { eventStore } from '@/store/events';
+import { eventStore, isSentEvent } from '@/store/events';
 import { useSessionStore } from '@/store/session';
 
 /** States the free plan's limits on a draft, before the host has put work into it. */
@@ -16,9 +16,7 @@ export function PlanHint({ eventId }: { eventId: string }): ReactElement | null 
   const account = useAccount();
   const isAccountLoading = useSessionStore((state) => state.account !== null) && account === null;
   const isDraft = useEventMetadata(eventId, (metadata) => (metadata?.status ?? 'draft') === 'draft');
-  const hasSentEvent = eventStore.useRecords((records) =>
-    Object.values(records).some(({ base, isDeleted }) => !isDeleted && (base.metadata?.status ?? 'draft') !== 'draft'),
-  );
+  const hasSentEvent = eventStore.useRecords((records) => Object.values(records).some(isSentEvent));
   if (isAccountLoading || account?.unlocked || !isDraft) return null;
 
   return (

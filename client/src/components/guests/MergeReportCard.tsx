@@ -7,7 +7,7 @@ import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/spacing';
 import { combineNames } from '@/lib/guests/combineNames';
 import { formatCount } from '@/lib/text';
-import { clearMergeReports, removeMergeReport, useMergeReportStore, type MergeReport } from '@/store/mergeReports';
+import { clearMergeReports, mergeReportStore, removeMergeReport, type MergeReport } from '@/store/mergeReports';
 import { updatePerson, type PeopleTarget, type StoredPerson } from '@/store/people';
 
 import { MergeRow, SHARED_FIELD_LABELS } from './MergeRow';
@@ -21,7 +21,7 @@ interface MergeReportCardProps {
 
 /** Lists the latest merges, those with a name to decide on first. */
 export function MergeReportCard({ target, people }: MergeReportCardProps): ReactElement | null {
-  const reports = useMergeReportStore((state) => state[target.id]);
+  const reports = mergeReportStore.useRecords((records) => records[target.id]);
   if (!reports?.length) return null;
 
   const peopleById = new Map(people.map((person) => [person.id, person]));

@@ -146,3 +146,10 @@ test('a half-folded phone shows the scoreboard', async () => {
   await advanceTime(100);
   expect(screen.getByLabelText('Ann Lee, party of 3')).toBeOnTheScreen();
 });
+
+test('copying an unsent guest’s link marks the guest as sent', async () => {
+  const { event } = await renderReplies({ guests: [{ id: 'ann', name: 'Ann Lee', reply: { status: 'unsent' } }] });
+  await pressControl(/^Ann Lee/);
+  await pressControl('Copy their link');
+  expect(event.progress.ann).toMatchObject({ status: 'unopened', sentVia: 'link' });
+});

@@ -6,8 +6,6 @@ import { getErrorMessage } from '@/api/errors';
 import { getDeviceServices } from '@/device/services';
 import { formatCount } from '@/lib/text';
 import { confirm } from '@/store/confirm';
-import { eventStore } from '@/store/events';
-import { thankYouDraftStore } from '@/store/thankYouDrafts';
 import { showToast } from '@/store/toast';
 import { countUnsyncedDocuments } from '@/sync/account';
 import { deleteAccount, resendVerificationMail, signOut } from '@/sync/auth';
@@ -32,8 +30,7 @@ export function useAccountAction(action: () => Promise<void>): AccountAction {
 
 export async function confirmAndSignOut(): Promise<void> {
   if (countUnsyncedDocuments() > 0) await refreshAll();
-  const unsavedCardIds = Object.keys(thankYouDraftStore.useRecords.getState()).filter((id) => eventStore.getRecord(id));
-  const unsyncedCount = countUnsyncedDocuments() + unsavedCardIds.length;
+  const unsyncedCount = countUnsyncedDocuments();
   const isConfirmed = await confirm(
     unsyncedCount > 0
       ? {

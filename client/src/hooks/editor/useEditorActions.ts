@@ -9,7 +9,7 @@ import { confirm } from '@/store/confirm';
 import { discardHeldEdits, eventStore, getEventFields, keepDraft, saveHeldEdits } from '@/store/events';
 import { guestUpdateStore } from '@/store/guestUpdates';
 import { showToast } from '@/store/toast';
-import { syncEvent } from '@/sync/syncRun';
+import { syncEventFields } from '@/sync/syncRun';
 
 import { offerGuestUpdate } from './offerGuestUpdate';
 
@@ -50,7 +50,7 @@ export function useEditorActions(eventId: string): EditorActions {
     saveHeldEdits(eventId);
     setIsSaving(true);
     try {
-      await syncEvent(eventId);
+      await syncEventFields(eventId);
     } catch (error) {
       if (changeDescription) guestUpdateStore.setRecord(eventId, changeDescription);
       if (error instanceof OfflineError) showToast('Guests will see your changes once you’re back online.');
@@ -60,6 +60,8 @@ export function useEditorActions(eventId: string): EditorActions {
       setIsSaving(false);
     }
 
+    // The upload found the event deleted on another device, and a sync notice reports that.
+    if (!getEventFields(eventId)) return;
     getDeviceServices().haptics.playFeedback('success');
     if (changeDescription) await offerGuestUpdate(eventId, changeDescription);
     else showToast('Guests now see your changes', { tone: 'success' });

@@ -26,7 +26,8 @@ interface EventsTab {
 export function useEventsTab(): EventsTab {
   const listings = useEventListings();
   const isSignedIn = useIsSignedIn();
-  const { hasAttemptedSync, isSyncFailing } = useNetworkStore();
+  const hasAttemptedSync = useNetworkStore((state) => state.hasAttemptedSync);
+  const isSyncFailing = useNetworkStore((state) => state.isSyncFailing);
   const [selectedGroup, selectGroup] = useState<EventGroup | null>(null);
   const [query, setQuery] = useState<string | null>(null);
 

@@ -2,12 +2,9 @@ import { useEffect, useMemo } from 'react';
 
 import type { Guest } from '@/api/types';
 import { useEventMetadata } from '@/hooks/events/useEvent';
+import { carriedNoteStore } from '@/store/carriedNotes';
 import { editGuests } from '@/store/guests';
-import { createRecordStore } from '@/store/recordStore';
 import { showToast } from '@/store/toast';
-
-/** By event ID: each guest's note when the reused draft was first opened here. Empty once the host has kept them. */
-const carriedNoteStore = createRecordStore<Record<string, string>>('carriedNotes');
 
 export interface CarriedNotes {
   /** The guests whose note is still the one written for the earlier event. */

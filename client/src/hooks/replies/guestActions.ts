@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { callApi } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
@@ -8,6 +10,7 @@ import { getFirstName } from '@/lib/guests/format';
 import { confirm } from '@/store/confirm';
 import { getGuests } from '@/store/guests';
 import { showToast } from '@/store/toast';
+import { reportSentChange } from '@/sync/sendOutcomes';
 import { syncEvent } from '@/sync/syncRun';
 
 async function runWithErrorToast(action: () => Promise<void>): Promise<void> {
@@ -27,9 +30,20 @@ export function copyGuestLink(eventId: string, guest: GuestReply): Promise<void>
   return runWithErrorToast(async () => {
     const links = await callApi((api) => api.POST('/events/{eventId}/links', { params: { path: { eventId } } }));
     const url = links.guests.find(({ guestId }) => guestId === guest.id)?.url;
-    if (url) await getDeviceServices().clipboard.setText(url);
-    showToast(url ? `Copied ${getFirstName(guest.name)}’s link` : `${guest.name} is no longer on the list`);
+    if (!url) return showToast(`${guest.name} is no longer on the list`);
+    await getDeviceServices().clipboard.setText(url);
+    if (guest.status === 'unsent') markSentByLink(eventId, guest.id);
+    else showToast(`Copied ${getFirstName(guest.name)}’s link`);
   });
+}
+
+function markSentByLink(eventId: string, guestId: string): void {
+  reportSentChange(eventId, {
+    type: 'recordAdded',
+    record: { id: randomUUID(), kind: 'invitation', sentVia: 'link', guestIds: [guestId], groupText: false },
+  });
+  const markUnsent = (): void => reportSentChange(eventId, { type: 'guestMarkedUnsent', guestId });
+  showToast('Copied and marked as sent', { action: { label: 'Undo', onPress: markUnsent } });
 }
 
 export async function mergeGuest(eventId: string, duplicate: GuestReply, kept: GuestReply): Promise<void> {

@@ -12,7 +12,7 @@ import { exceedsGuestLimit } from '@/lib/plan';
 import { describeDraftProblem } from '@/lib/send/readiness';
 import { getSavedContent } from '@/lib/sync/document';
 import type { UnlockReason } from '@/lib/unlockMessages';
-import { eventStore, keepDraft } from '@/store/events';
+import { eventStore, isSentEvent, keepDraft } from '@/store/events';
 import { getGuests } from '@/store/guests';
 import { useNetworkStore } from '@/store/network';
 import type { QueueKey } from '@/store/sendQueues';
@@ -30,9 +30,7 @@ export type SendPreparation = { status: 'preparing' } | ReadyPreparation | SendO
 
 /** Lets Unlock open at once, before the host is asked to finish a draft that the free plan cannot send. */
 function isFreeEventUsed(eventId: string): boolean {
-  const sentEvents = eventStore.listRecords().filter(({ base, isDeleted }) => {
-    return !isDeleted && base.metadata !== null && base.metadata.status !== 'draft';
-  });
+  const sentEvents = eventStore.listRecords().filter(isSentEvent);
   return getAccount()?.unlocked === false && sentEvents.length > 0 && sentEvents.every(({ id }) => id !== eventId);
 }
 
