@@ -5,22 +5,20 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OccasionScreen } from '@/components/invitation/OccasionScreen';
+import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { sizes, spacing } from '@/constants/spacing';
-import { requestSignIn } from '@/hooks/account/requestSignIn';
 import { useEventSheets } from '@/hooks/events/useEventSheets';
 import { useEventsTab, type EventGroup } from '@/hooks/events/useEventsTab';
 import { openEvent, openOccasionPicker } from '@/hooks/navigation';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { getDesign, getOccasion } from '@/lib/catalog';
-import { useIsSessionExpired } from '@/store/session';
 import { refreshAll } from '@/sync/syncLoop';
 
 import { EventGrid } from './EventGrid';
@@ -36,7 +34,6 @@ const GROUP_LABELS: [EventGroup, string][] = [
 export function EventsScreen(): ReactElement {
   const { status, matches, group, selectGroup, query, setQuery } = useEventsTab();
   const sheets = useEventSheets();
-  const isSessionExpired = useIsSessionExpired();
   const retry = usePullToRefresh(refreshAll);
 
   if (status !== 'ready') {
@@ -83,13 +80,7 @@ export function EventsScreen(): ReactElement {
       header={<Header title="Events" titleVariant="large" trailing={headerActions} />}
     >
       <View style={styles.controls}>
-        {isSessionExpired && (
-          <Notice
-            tone="maybe"
-            message="Sign in again to sync and send. Your changes are safe on this phone."
-            action={{ label: 'Sign in', onPress: () => void requestSignIn('sync') }}
-          />
-        )}
+        <SessionExpiredNotice message="Sign in again to sync and send. Your changes are safe on this phone." />
         {isSearching && (
           <SearchField label="Search by title, occasion or place" value={query} onChangeText={setQuery} autoFocus />
         )}

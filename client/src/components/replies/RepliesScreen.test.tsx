@@ -2,8 +2,11 @@ import { device, setDevSettings } from '@test/device';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
 import { pressControl } from '@test/guests';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { createGuest } from '@test/sync';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
+
+import { editGuests } from '@/store/guests';
 
 const SALAD = { id: 'salad', name: 'Potato salad', quantityNeeded: 2 };
 const GUESTS = [
@@ -152,4 +155,31 @@ test('copying an unsent guest’s link marks the guest as sent', async () => {
   await pressControl(/^Ann Lee/);
   await pressControl('Copy their link');
   expect(event.progress.ann).toMatchObject({ status: 'unopened', sentVia: 'link' });
+});
+
+test('an expired session asks for sign-in above the cached replies', async () => {
+  const { api, account, event } = await renderReplies();
+  account.token = 'revoked';
+  await receiveReply(api, event, 'cy', { status: 'yes', partySize: 2 });
+  expect(screen.getByText('Sign in again to see new replies.')).toBeOnTheScreen();
+});
+
+test('an event whose sent records are not uploaded yet is not replaced by another', async () => {
+  const { account } = await signInToFakeApi({ isUnlocked: true });
+  seedEvent(account, { isSent: true, guests: GUESTS });
+  const event = seedEvent(account, { guests: [{ name: 'Zoe Hart' }] });
+  event.linksIssuedAt = event.updatedAt;
+  await renderApp(`/replies?eventId=${event.id}`);
+  await advanceTime(100);
+  expect(screen.getByRole('button', { name: /^Zoe Hart/ })).toBeOnTheScreen();
+});
+
+test('a guest can be removed while the plan refuses a new one', async () => {
+  const { account, event } = await renderReplies({ guests: GUESTS.slice(0, 3) });
+  account.user.unlocked = false;
+  act(() => editGuests(event.id, (guests) => [...guests, createGuest('Zoe', 9)]));
+  await pressControl(/^Cy Park/);
+  await pressControl('Remove guest');
+  await pressControl('Remove guest');
+  expect(event.guests.map(({ name }) => name)).toEqual(['Ann Lee', 'Bo Ruiz', 'Zoe']);
 });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api/errors';
 import { OccasionScreen } from '@/components/invitation/OccasionScreen';
+import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
 import { EdgeFade } from '@/components/ui/EdgeFade';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorView } from '@/components/ui/ErrorView';
@@ -39,7 +40,9 @@ const BACKDROP_FADE_DISTANCE = 80;
 export function RepliesScreen({ eventId }: { eventId: string | undefined }): ReactElement {
   const { upcoming, drafts, past } = useEventListings();
   const events = [...upcoming, ...past];
-  const event = events.find(({ id }) => id === eventId) ?? events[0];
+  // An event that was just sent stays a draft until its sent records are uploaded.
+  const draftsWithLinks = drafts.filter(({ hasLinks }) => hasLinks);
+  const event = [...events, ...draftsWithLinks].find(({ id }) => id === eventId) ?? events[0];
   return event ? <EventReplies event={event} events={events} /> : <NoSentEvents draft={drafts[0]} />;
 }
 
@@ -95,6 +98,7 @@ function EventReplies({ event, events }: { event: EventListing; events: EventLis
         </Animated.View>
       }
     >
+      {replies && <SessionExpiredNotice message="Sign in again to see new replies." style={styles.notice} />}
       {renderContent()}
       <Animated.View style={[styles.edgeFade, edgeFadeStyle]}>
         <EdgeFade edge="top" />
@@ -156,6 +160,7 @@ function RepliesSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   edgeFade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  notice: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   skeleton: {
     gap: spacing.md,
     maxWidth: sizes.formMaxWidth,

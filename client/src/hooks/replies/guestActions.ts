@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { callApi } from '@/api/client';
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
 import type { GuestReply } from '@/api/types';
 import { getDeviceServices } from '@/device/services';
@@ -67,7 +67,10 @@ export async function mergeGuest(eventId: string, duplicate: GuestReply, kept: G
 /** Replies come from the server, so the removal needs a connection to show. */
 export function removeGuest(eventId: string, guestId: string): Promise<void> {
   return runWithErrorToast(async () => {
-    await syncEvent(eventId);
+    // Removing a guest is one way to get back within the plan's limit.
+    await syncEvent(eventId).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'guest_limit')) throw error;
+    });
     const guest = getGuests(eventId).find(({ id }) => id === guestId);
     if (guest) await removePerson({ kind: 'event', id: eventId }, guest);
     await syncReplies(eventId);
