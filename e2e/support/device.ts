@@ -77,10 +77,6 @@ export function getClipboardText(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-export async function setClipboardText(page: Page, text: string): Promise<void> {
-  await page.evaluate((value) => navigator.clipboard.writeText(value), text);
-}
-
 function getSystemDialog(page: Page): Locator {
   return page.locator('dialog[open]');
 }

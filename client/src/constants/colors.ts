@@ -26,7 +26,6 @@ export const colors = {
 
   tileFill: 'rgba(255, 255, 255, 0.07)',
   washFill: 'rgba(255, 255, 255, 0.1)',
-  washFillPressed: 'rgba(255, 255, 255, 0.22)',
   washBorder: 'rgba(255, 255, 255, 0.18)',
   artworkFill: 'rgba(18, 17, 16, 0.88)',
   glassFill: 'rgba(38, 35, 33, 0.92)',

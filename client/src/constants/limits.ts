@@ -15,9 +15,11 @@ export const limits = {
   sendMessageLength: 400,
   groupTextRecipientCount: 10,
   freeGuestCount: 3,
-  freeEventCount: 1,
   photoCount: 6,
   passwordMinLength: 8,
   passwordMaxLength: 128,
   magicCodeLength: 6,
 } as const;
+
+/** Shorter lists of people fit on a screen, and get no search field. */
+export const MIN_SEARCHABLE_COUNT = 8;

@@ -1,7 +1,7 @@
 import { limits } from '@/constants/limits';
 
 /** Returns how many guests one event may have. Signed-out hosts are on the free plan. */
-export function getGuestLimit(isUnlocked: boolean): number {
+function getGuestLimit(isUnlocked: boolean): number {
   return isUnlocked ? limits.guestCount : limits.freeGuestCount;
 }
 

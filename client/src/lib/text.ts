@@ -8,6 +8,10 @@ export function getLengthError(text: string, maxLength: number): string | undefi
   return excessCount > 0 ? `Shorten this by ${formatCount(excessCount, 'character')}` : undefined;
 }
 
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 /** Formats "1 guest" or "1,200 guests". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

@@ -1,11 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { createDocument, getContent, saveContent, type SyncDocument } from '@/lib/sync/document';
+import { createDocument, getContent, saveContent } from '@/lib/sync/document';
 import { listRules, type ListContent } from '@/lib/sync/rules';
 
 import { createDocumentStore } from './documentStore';
-
-export type ListDocument = SyncDocument<ListContent>;
 
 export const listStore = createDocumentStore('lists', listRules);
 

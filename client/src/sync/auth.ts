@@ -13,22 +13,24 @@ interface Credentials {
 const LOGOUT_TIMEOUT_MS = 3000;
 
 /** An address that is not valid stays as typed, so that the server reports why. */
-function cleanEmail(email: string): string {
+function normalizeEmailIfValid(email: string): string {
   return normalizeEmail(email) ?? email;
 }
 
 export async function signIn({ email, password }: Credentials): Promise<void> {
-  await startSession(await callApi((api) => api.POST('/auth/login', { body: { email: cleanEmail(email), password } })));
+  await startSession(
+    await callApi((api) => api.POST('/auth/login', { body: { email: normalizeEmailIfValid(email), password } })),
+  );
 }
 
 export async function signUp({ email, password }: Credentials): Promise<void> {
   await startSession(
-    await callApi((api) => api.POST('/auth/signup', { body: { email: cleanEmail(email), password } })),
+    await callApi((api) => api.POST('/auth/signup', { body: { email: normalizeEmailIfValid(email), password } })),
   );
 }
 
 export async function sendMagicLink(email: string): Promise<void> {
-  const body = { email: cleanEmail(email) };
+  const body = { email: normalizeEmailIfValid(email) };
   await callApi((api) => api.POST('/auth/magic', { body }));
   useAuthFlowStore.setState({ magicLinkEmail: body.email });
 }

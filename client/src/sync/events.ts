@@ -2,9 +2,10 @@ import { callApi } from '@/api/client';
 import { isGoneError } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
 import type { EventDetail, EventFields, EventMetadata, EventSummary, Schemas } from '@/api/types';
-import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
+import { getContent, hasLocalEdits } from '@/lib/sync/document';
 import { getGuestChanges } from '@/lib/sync/guestChanges';
 import { mergeGuestVersions, type GuestsContent } from '@/lib/sync/rules';
+import { toEventVersion, toGuestsVersion } from '@/lib/sync/serverVersions';
 import { createDraft, eventStore, getEventFields, keepDraft } from '@/store/events';
 import { editGuests, getGuests, guestsStore } from '@/store/guests';
 import { addMergeReports } from '@/store/mergeReports';
@@ -14,8 +15,6 @@ import { addSyncNotice } from '@/store/syncNotices';
 import type { DocumentEndpoint } from './documentEndpoint';
 import { receiveVersions, removeUnlistedDocuments } from './receiveVersions';
 import { uploadDocument } from './uploadDocument';
-
-type GuestsBody = Schemas['EventGuests'];
 
 const eventEndpoint: DocumentEndpoint<EventFields, EventMetadata> = {
   store: eventStore,
@@ -48,7 +47,7 @@ const guestsEndpoint: DocumentEndpoint<GuestsContent, null> = {
       await callApi((api) => api.POST('/events/{eventId}/guests', { params: { path: { eventId: id } }, body })),
     );
   },
-  parseCurrent: (current) => toGuestsVersion(current as GuestsBody),
+  parseCurrent: (current) => toGuestsVersion(current as Schemas['EventGuests']),
   handleMerged: (id, input) => addMergeReports(id, mergeGuestVersions(input).duplicateMerges),
   handleGone: removeEvent,
 };
@@ -139,47 +138,4 @@ function removeEvent(eventId: string): void {
 export function deleteEvent(eventId: string): void {
   eventStore.markDeleted(eventId);
   deleteOrphanedRecords();
-}
-
-function toEventVersion(summary: EventSummary): ServerVersion<EventFields, EventMetadata> {
-  const {
-    id: _id,
-    revision,
-    occasionId,
-    designId,
-    title,
-    hostName,
-    startAt,
-    endAt,
-    timezone,
-    place,
-    message,
-    potluck,
-    showAttendees,
-    groupLinkEnabled,
-    emailRemindersEnabled,
-    dishes,
-    ...metadata
-  } = summary;
-  const content: EventFields = {
-    occasionId,
-    designId,
-    title,
-    hostName,
-    startAt,
-    endAt,
-    timezone,
-    place,
-    message,
-    potluck,
-    showAttendees,
-    groupLinkEnabled,
-    emailRemindersEnabled,
-    dishes,
-  };
-  return { revision, content, metadata };
-}
-
-function toGuestsVersion({ revision, guests }: GuestsBody): ServerVersion<GuestsContent, null> {
-  return { revision, content: { guests }, metadata: null };
 }

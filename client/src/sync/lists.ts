@@ -1,8 +1,9 @@
 import { callApi } from '@/api/client';
 import { isGoneError } from '@/api/errors';
 import type { GuestList } from '@/api/types';
-import { getContent, hasLocalEdits, type ServerVersion } from '@/lib/sync/document';
+import { getContent, hasLocalEdits } from '@/lib/sync/document';
 import { mergeListVersions, type ListContent } from '@/lib/sync/rules';
+import { toListVersion } from '@/lib/sync/serverVersions';
 import { createList, getList, listStore } from '@/store/lists';
 import { addMergeReports } from '@/store/mergeReports';
 import { deleteOrphanedRecords } from '@/store/orphanedRecords';
@@ -70,8 +71,4 @@ function removeList(listId: string): void {
   }
   listStore.deleteRecord(listId);
   deleteOrphanedRecords();
-}
-
-function toListVersion({ revision, name, entries }: GuestList): ServerVersion<ListContent, null> {
-  return { revision, content: { name, entries }, metadata: null };
 }

@@ -14,6 +14,8 @@ import { fontScaleCaps } from '@/constants/typography';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { eventStore, isUntouchedDraft } from '@/store/events';
 
+const LABEL_MAX_WIDTH = 66;
+
 interface SaveStatusProps {
   eventId: string;
   deviceName: 'phone' | 'tablet';
@@ -45,5 +47,5 @@ export function SaveStatus({ eventId, deviceName }: SaveStatusProps): ReactEleme
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { maxWidth: 66 },
+  label: { maxWidth: LABEL_MAX_WIDTH },
 });

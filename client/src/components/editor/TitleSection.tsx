@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.xs,
     bottom: spacing.xs,
-    padding: 6,
+    padding: spacing.inline,
     borderRadius: radii.round,
     backgroundColor: colors.artworkFill,
   },

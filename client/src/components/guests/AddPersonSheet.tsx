@@ -28,7 +28,7 @@ export function AddPersonSheet({ target, isOpen, onClose }: AddPersonSheetProps)
     if (await addPeople(target, [person], 'manual')) form.reset();
   }
 
-  function submit(isAddingAnother: boolean): void {
+  function submitPerson(isAddingAnother: boolean): void {
     const person = form.validate();
     if (!person) return;
     // The Unlock screen would open under the sheet, so it waits until the sheet has closed.
@@ -55,12 +55,16 @@ export function AddPersonSheet({ target, isOpen, onClose }: AddPersonSheetProps)
       subtitle="A name, with a phone number or an email"
       footer={
         <ButtonPair
-          secondary={{ label: 'Add another', accessibilityLabel: 'Save and add another', onPress: () => submit(true) }}
-          primary={{ label: isEvent ? 'Add guest' : 'Add to list', onPress: () => submit(false) }}
+          secondary={{
+            label: 'Add another',
+            accessibilityLabel: 'Save and add another',
+            onPress: () => submitPerson(true),
+          }}
+          primary={{ label: isEvent ? 'Add guest' : 'Add to list', onPress: () => submitPerson(false) }}
         />
       }
     >
-      <PersonFields form={form} nameRef={nameRef} onSubmit={() => submit(false)} />
+      <PersonFields form={form} nameRef={nameRef} onSubmit={() => submitPerson(false)} />
       <SheetAutoFocus inputRef={nameRef} />
     </Sheet>
   );

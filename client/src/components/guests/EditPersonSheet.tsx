@@ -21,7 +21,7 @@ export function EditPersonSheet({ target, person, isOpen, onClose }: EditPersonS
   const form = usePersonForm(toPersonInput(person), { isContactRequired: !hasJoinedByGroupLink });
   const isRemovalRequested = useRef(false);
 
-  function submit(): void {
+  function submitPerson(): void {
     const changes = form.validate();
     if (!changes) return;
     const errors = form.isDirty ? savePerson(target, person.id, changes) : [];
@@ -45,11 +45,11 @@ export function EditPersonSheet({ target, person, isOpen, onClose }: EditPersonS
       footer={
         <ButtonPair
           secondary={{ label: 'Remove', icon: Trash2, onPress: requestRemoval }}
-          primary={{ label: 'Save', onPress: submit }}
+          primary={{ label: 'Save', onPress: submitPerson }}
         />
       }
     >
-      <PersonFields form={form} onSubmit={submit} />
+      <PersonFields form={form} onSubmit={submitPerson} />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { IsInSheetContext } from '@/components/ui/TextInput';
 import { TextLink } from '@/components/ui/TextLink';
+import { MIN_SEARCHABLE_COUNT } from '@/constants/limits';
 import { sizes, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
 import { useSearch } from '@/hooks/ui/useSearch';
@@ -46,9 +47,6 @@ interface PeopleSelectListProps<T> {
   /** Scrolls with the rows. */
   header?: ReactNode;
 }
-
-/** Shorter lists fit on a screen, and get no search field. */
-const MIN_SEARCHABLE_COUNT = 8;
 
 /** A searchable multi-select list. It fills its parent: a `Screen` that is not scrollable, or a full-height `Sheet`. */
 export function PeopleSelectList<T extends SelectablePerson>({

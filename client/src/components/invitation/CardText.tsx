@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { fonts } from '@/constants/typography';
+import { collapseWhitespace } from '@/lib/text';
 import { fitFontSize } from '@/lib/textFit';
 
 interface CardTextProps {
@@ -21,10 +22,6 @@ const GLYPH_OVERHANG_RATIO = 0.2;
 const CAPTION_HEIGHT = 41;
 const CAPTION_GAP = 8;
 const CAPTION_BOUNDS = { width: TITLE_ZONE.width, height: CAPTION_HEIGHT };
-
-function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 /** The text is part of the picture and must stay inside the title zone, so it ignores the system font scale. */
 export function CardText({ design, scale, eyebrow, title, line }: CardTextProps): ReactElement {

@@ -26,7 +26,7 @@ export function ListNameSheet({
   const { validate, ...fieldProps } = useListNameField(initialName);
   const inputRef = useRef<TextInput>(null);
 
-  function submit(): void {
+  function submitName(): void {
     const name = validate();
     if (name === null) return;
     onSubmit(name);
@@ -37,7 +37,7 @@ export function ListNameSheet({
     <Sheet
       {...sheetProps}
       hasUnsavedChanges={fieldProps.value !== initialName}
-      footer={<Button label={submitLabel} onPress={submit} />}
+      footer={<Button label={submitLabel} onPress={submitName} />}
     >
       <TextField
         label="List name"
@@ -46,7 +46,7 @@ export function ListNameSheet({
         ref={inputRef}
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
         {...fieldProps}
       />
       {children || <SheetAutoFocus inputRef={inputRef} />}

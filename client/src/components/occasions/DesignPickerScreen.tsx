@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   deck: { alignItems: 'center', justifyContent: 'center' },
   panel: { alignItems: 'center', justifyContent: 'center' },
-  controls: { width: '100%', maxWidth: 420, gap: spacing.xl, paddingHorizontal: spacing.screen },
+  controls: { width: '100%', maxWidth: sizes.panelMaxWidth, gap: spacing.xl, paddingHorizontal: spacing.screen },
   buttons: { gap: spacing.md },
 });

@@ -14,7 +14,7 @@ import { limits } from '@/constants/limits';
 import { sizes, spacing } from '@/constants/spacing';
 import { useReplyForm } from '@/hooks/replies/useReplyForm';
 import { getFirstName } from '@/lib/guests/format';
-import { STATUS_LABELS } from '@/lib/replies/replyText';
+import { REPLY_STATUSES, STATUS_LABELS } from '@/lib/replies/replyText';
 
 import { STATUS_STYLES } from './StatusBadge';
 
@@ -25,8 +25,6 @@ interface RecordReplySheetProps {
   isOpen: boolean;
   onClose: () => void;
 }
-
-const ANSWERS = ['yes', 'maybe', 'no'] as const;
 
 export function RecordReplySheet({ eventId, guest, dishes, isOpen, onClose }: RecordReplySheetProps): ReactElement {
   const { values, changeValues, ...form } = useReplyForm(eventId, guest, onClose);
@@ -77,7 +75,7 @@ export function RecordReplySheet({ eventId, guest, dishes, isOpen, onClose }: Re
       footer={footer}
     >
       <View role="radiogroup" aria-label="Answer" style={styles.answers}>
-        {ANSWERS.map((answer) => (
+        {REPLY_STATUSES.map((answer) => (
           <Chip
             key={answer}
             label={STATUS_LABELS[answer]}

@@ -13,6 +13,7 @@ import type { Fold } from '@/device/posture';
 import { useLayoutMode } from '@/hooks/ui/useLayoutMode';
 import type { EventListing } from '@/lib/events/eventListing';
 import { getEventTitle } from '@/lib/events/eventText';
+import { REPLY_STATUSES } from '@/lib/replies/replyText';
 
 import { ArtworkBackdrop } from './ArtworkBackdrop';
 import { ScoreboardAttendees } from './ScoreboardAttendees';
@@ -24,7 +25,6 @@ interface ScoreboardProps {
   fold: Fold;
 }
 
-const ANSWERS = ['yes', 'maybe', 'no'] as const;
 /** The width that each digit of the headcount, and the word beside it, need at full size. */
 const DIGIT_WIDTH = 135;
 const CAPTION_WIDTH = 170;
@@ -66,7 +66,7 @@ export function Scoreboard({ event, replies, fold }: ScoreboardProps): ReactElem
           </Text>
         </View>
         <View style={styles.answers}>
-          {ANSWERS.map((answer) => (
+          {REPLY_STATUSES.map((answer) => (
             <View key={answer} accessible style={[styles.answer, width >= sizes.formMaxWidth && styles.wideAnswer]}>
               <Icon icon={STATUS_STYLES[answer].icon} strokeWidth={2.5} color={colors[answer]} />
               <Text variant="display" color={answer} {...fixedSize}>

@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '@/constants/spacing';
 import { getDeviceServices } from '@/device/services';
 import type { RecipientState } from '@/hooks/send/useSendProgress';
 import { formatContact } from '@/lib/guests/format';
+import { STATUS_LABELS } from '@/lib/replies/replyText';
 import type { Channel, Recipient } from '@/lib/send/recipients';
 
 import { CHANNEL_ICONS } from './channelIcons';
@@ -27,7 +28,7 @@ const BADGE_BY_STATE: Record<RecipientState, ComponentProps<typeof Badge>> = {
   next: { label: 'Up next', tone: 'light' },
   confirming: { label: 'Sent?', tone: 'maybe' },
   skipped: { label: 'Skipped', icon: SkipForward },
-  pending: { label: 'Not sent' },
+  pending: { label: STATUS_LABELS.unsent },
 };
 
 export function RecipientRow({ recipient, state, channel, onPress }: RecipientRowProps): ReactElement {

@@ -8,7 +8,7 @@ import { act, screen } from '@testing-library/react-native';
 const getSentNames = (event) => event.guests.filter(({ id }) => event.progress[id]?.sentAt).map(({ name }) => name);
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function relaunchApp(route) {
+async function remountApp(route) {
   screen.unmount();
   await renderApp(route);
   await advanceTime(0);
@@ -74,7 +74,7 @@ describe('with a composer that reports nothing', () => {
     const { event } = await renderSend();
     device.systemUi.presentComposer.mockReturnValueOnce(new Promise(() => {}));
     await pressControl('Text Ann');
-    await relaunchApp(`/event/${event.id}/send`);
+    await remountApp(`/event/${event.id}/send`);
     expect(screen.getByText('Did your message to Ann go out?')).toBeOnTheScreen();
   });
 });
@@ -134,7 +134,7 @@ describe('the host’s controls', () => {
     fillFields({ Message: 'See you on Friday.' });
     await pressControl('Save');
     Object.assign(event, { revision: event.revision + 1, fields: { ...event.fields, title: 'Picnic' } });
-    await relaunchApp(`/event/${event.id}/send`);
+    await remountApp(`/event/${event.id}/send`);
     expect(screen.getByText('The event has changed since you wrote this message.')).toBeOnTheScreen();
   });
 
@@ -203,7 +203,7 @@ describe('other kinds of message', () => {
   it('resumes a reminder after the guests already reminded', async () => {
     const { event } = await renderSend({ isSent: true }, 'reminder');
     await pressControl('Text Ann');
-    await relaunchApp(`/event/${event.id}/send?kind=reminder`);
+    await remountApp(`/event/${event.id}/send?kind=reminder`);
     expect(getButton('Text Bo')).toBeOnTheScreen();
   });
 
@@ -211,7 +211,7 @@ describe('other kinds of message', () => {
     const { event } = await renderSend({ isSent: true }, 'update');
     await pressControl('Text Ann');
     Object.assign(event, { revision: event.revision + 1, fields: { ...event.fields, place: 'The park' } });
-    await relaunchApp(`/event/${event.id}/send?kind=update`);
+    await remountApp(`/event/${event.id}/send?kind=update`);
     expect(getButton('Text Ann')).toBeOnTheScreen();
   });
 

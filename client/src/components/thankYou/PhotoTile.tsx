@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     backgroundColor: colors.backdrop,
   },
-  removeButton: { position: 'absolute', top: 6, right: 6 },
+  removeButton: { position: 'absolute', top: spacing.inline, right: spacing.inline },
 });

@@ -11,6 +11,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Header } from '@/components/ui/Header';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { radii, spacing } from '@/constants/spacing';
 import { requestSignIn } from '@/hooks/account/requestSignIn';
 import { useEventListing } from '@/hooks/events/useEventListings';
@@ -21,6 +22,9 @@ import { useNetworkStore } from '@/store/network';
 import { useIsSignedIn } from '@/store/session';
 
 import { ThankYouComposer } from './ThankYouComposer';
+
+const SKELETON_CARD_HEIGHT = 236;
+const SKELETON_FIELD_HEIGHT = 116;
 
 export function ThankYouScreen({ eventId }: { eventId: string }): ReactElement {
   const event = useEventListing(eventId);
@@ -98,6 +102,6 @@ function ComposerSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg },
-  card: { alignSelf: 'center', height: 236, aspectRatio: 2 / 3 },
-  field: { height: 116 },
+  card: { alignSelf: 'center', height: SKELETON_CARD_HEIGHT, aspectRatio: CARD_ASPECT_RATIO },
+  field: { height: SKELETON_FIELD_HEIGHT },
 });

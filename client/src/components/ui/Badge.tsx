@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Tone, tones } from '@/constants/colors';
-import { radii, spacing } from '@/constants/spacing';
+import { radii, sizes, spacing } from '@/constants/spacing';
 import { fontScaleCaps } from '@/constants/typography';
 
 import { Icon } from './Icon';
@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
-      {icon && <Icon icon={icon} size={14} strokeWidth={2} color={foreground} />}
+      {icon && <Icon icon={icon} size={sizes.iconTiny} strokeWidth={2} color={foreground} />}
       <Text
         variant="captionStrong"
         numberOfLines={1}
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 28,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.inset,
     borderRadius: radii.round,
   },
 });

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   small: { minHeight: sizes.buttonSmall, paddingHorizontal: 14 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.round },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  smallContent: { gap: 6 },
+  smallContent: { gap: spacing.inline },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

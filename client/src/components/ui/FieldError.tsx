@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { sizes } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +24,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', gap: spacing.inline },
   message: { flex: 1 },
 });

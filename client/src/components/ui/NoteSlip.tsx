@@ -25,7 +25,7 @@ export function NoteSlip({ text, numberOfLines, style }: NoteSlipProps): ReactEl
 const styles = StyleSheet.create({
   slip: {
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: spacing.inset,
     borderRadius: radii.small,
     backgroundColor: colors.notePaper,
     boxShadow: shadows.low,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { radii } from '@/constants/spacing';
+import { radii, sizes } from '@/constants/spacing';
 
 import { Icon } from './Icon';
 
@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   return (
     <View style={[styles.mark, isSelected && styles.selected]}>
-      {isSelected && <Icon icon={Check} size={14} strokeWidth={3} color={colors.textOnLight} />}
+      {isSelected && <Icon icon={Check} size={sizes.iconTiny} strokeWidth={3} color={colors.textOnLight} />}
     </View>
   );
 }

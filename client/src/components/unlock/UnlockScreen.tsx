@@ -18,6 +18,8 @@ import { describeUnlockReason } from '@/lib/unlockMessages';
 import { PurchaseControls } from './PurchaseControls';
 import { UnlockBenefits } from './UnlockBenefits';
 
+const TEXT_MAX_WIDTH = 340;
+
 const MIN_FAN_HEIGHT = 120;
 /** Below this height the benefits take the artwork's room. */
 const SHORT_WINDOW_HEIGHT = 640;
@@ -68,5 +70,5 @@ export function UnlockScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingTop: 0, gap: spacing.screen },
-  texts: { alignSelf: 'center', maxWidth: 340, gap: spacing.sm },
+  texts: { alignSelf: 'center', maxWidth: TEXT_MAX_WIDTH, gap: spacing.sm },
 });

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   overlappingPanel: { marginTop: -radii.sheet, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   actions: { alignSelf: 'center', width: '100%', maxWidth: sizes.panelMaxWidth, gap: spacing.md },
-  headline: { alignSelf: 'center', maxWidth: 300, marginBottom: spacing.md },
+  headline: { alignSelf: 'center', maxWidth: sizes.textMaxWidth, marginBottom: spacing.md },
 });

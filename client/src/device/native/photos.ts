@@ -7,7 +7,7 @@ import { type LocalPhoto, PHOTO_LONG_EDGE, type Photos } from '../photos';
 const JPEG_QUALITY = 0.85;
 
 /** Small photos are encoded too: iOS can return HEIC, which the server cannot decode. */
-export async function convertToJpeg({ uri, width, height }: LocalPhoto): Promise<LocalPhoto> {
+async function convertToJpeg({ uri, width, height }: LocalPhoto): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_LONG_EDGE) {
     context.resize(width >= height ? { width: PHOTO_LONG_EDGE } : { height: PHOTO_LONG_EDGE });

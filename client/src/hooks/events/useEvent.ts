@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { EventFields, EventMetadata } from '@/api/types';
 import { getContent } from '@/lib/sync/document';
-import { eventStore, isListedEvent, type EventDocument } from '@/store/events';
+import { eventStore } from '@/store/events';
 
 /** Re-renders only when the selected value changes (shallow comparison). Undefined when the event does not exist. */
 export function useEventSelector<Value>(eventId: string, select: (fields: EventFields) => Value): Value | undefined {
@@ -22,9 +22,4 @@ export function useEventFields(eventId: string): EventFields | undefined {
 /** Selects from the server-owned values, which are null until the first upload. */
 export function useEventMetadata<Value>(eventId: string, select: (metadata: EventMetadata | null) => Value): Value {
   return eventStore.useRecords(useShallow((records) => select(records[eventId]?.base.metadata ?? null)));
-}
-
-/** Re-renders on each edit to any event. */
-export function useEventDocuments(): EventDocument[] {
-  return eventStore.useRecords(useShallow((records) => Object.values(records).filter(isListedEvent)));
 }

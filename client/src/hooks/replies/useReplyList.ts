@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import type { GuestReply, GuestStatus } from '@/api/types';
+import { MIN_SEARCHABLE_COUNT } from '@/constants/limits';
 import { useSearch } from '@/hooks/ui/useSearch';
 import { getReplySearchText, sortByNewestReply } from '@/lib/replies/replyText';
 
 /** On a phone the list starts short, so that the dishes and the reminders below it are in reach. */
 const COLLAPSED_ROW_COUNT = 4;
-const MIN_SEARCHABLE_COUNT = 8;
 
 export interface ReplyList {
   guests: readonly GuestReply[];

@@ -60,7 +60,7 @@ export function useThankYouComposer(eventId: string, card: ThankYou, guests: Gue
     onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
   });
 
-  function save(onSaved: () => void): void {
+  function saveCard(onSaved: () => void): void {
     const isEmpty = message.trim() === '' && photoIds.length === 0;
     setIsMessageMissing(isEmpty);
     if (!isEmpty && lengthError === undefined) mutate(onSaved);
@@ -77,9 +77,9 @@ export function useThankYouComposer(eventId: string, card: ThankYou, guests: Gue
     setRecipientIds: (guestIds) => setSelection({ guestIds, thankedCount }),
     hasUnsavedEdits: draft.message !== null || draft.photoOrder !== null,
     isSaving: isPending,
-    saveChanges: () => save(() => showToast('Your guests now see the new card')),
+    saveChanges: () => saveCard(() => showToast('Your guests now see the new card')),
     saveAndSend: () =>
-      save(() =>
+      saveCard(() =>
         openSend(
           eventId,
           'thankYou',

@@ -5,12 +5,12 @@ import type { EventFields, EventSummary } from '@/api/types';
 export type EventStatus = EventSummary['status'];
 type Schedule = Pick<EventFields, 'startAt' | 'endAt'>;
 
-const DEFAULT_DURATION_HOURS = 6;
+const HOURS_UNTIL_PAST = 6;
 
 /** When a sent event becomes past, in milliseconds. The default duration is elapsed time, whatever the clocks do. */
-export function getEventEndTime({ startAt, endAt }: Schedule): number | null {
+function getEventEndTime({ startAt, endAt }: Schedule): number | null {
   if (endAt !== null) return Date.parse(endAt);
-  return startAt === null ? null : addHours(startAt, DEFAULT_DURATION_HOURS).getTime();
+  return startAt === null ? null : addHours(startAt, HOURS_UNTIL_PAST).getTime();
 }
 
 /** Recomputes `past` on the device, since the cached `serverStatus` may be older than the event's end. */

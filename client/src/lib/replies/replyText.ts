@@ -14,6 +14,8 @@ export const STATUS_LABELS: Record<GuestStatus, string> = {
 /** In display order. */
 export const GUEST_STATUSES = Object.keys(STATUS_LABELS) as GuestStatus[];
 
+export const REPLY_STATUSES = ['yes', 'maybe', 'no'] as const;
+
 export function hasReplied({ status }: Pick<GuestReply, 'status'>): boolean {
   return status === 'yes' || status === 'maybe' || status === 'no';
 }

@@ -1,6 +1,7 @@
 import type { EventFields } from '@/api/types';
 import { createDateFormat, type DateLocale } from '@/lib/dates/dateFormat';
 import { getFirstName } from '@/lib/guests/format';
+import { collapseWhitespace } from '@/lib/text';
 
 import { isGsm7 } from './gsm7';
 import type { SendKind } from './queue';
@@ -22,10 +23,6 @@ const SUBJECT_PREFIXES: Record<SendKind, string> = {
   thankYou: 'Thank you',
   cancellation: 'Cancelled',
 };
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 function endSentence(text: string): string {
   return /[.!?]$/.test(text) ? text : `${text}.`;

@@ -26,7 +26,7 @@ export function CompleteContactSheet({
 }: CompleteContactSheetProps): ReactElement {
   const form = usePersonForm(input, { initialErrors: errors });
 
-  function submit(): void {
+  function submitContact(): void {
     const person = form.validate();
     if (!person) return;
     onChoose(person);
@@ -40,9 +40,9 @@ export function CompleteContactSheet({
       title="Check these details"
       subtitle="The contact on your device stays as it is"
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label="Select" onPress={submit} />}
+      footer={<Button label="Select" onPress={submitContact} />}
     >
-      <PersonFields form={form} onSubmit={submit} />
+      <PersonFields form={form} onSubmit={submitContact} />
     </Sheet>
   );
 }
