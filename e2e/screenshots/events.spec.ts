@@ -65,7 +65,7 @@ test('groups, menu and overview', async ({ openDevice }) => {
   await expect(page.getByRole('radio', { name: 'Upcoming 2' })).toBeVisible();
   await saveScreenshots(page, 'events-upcoming', ['phone', 'small', 'tablet', 'flatFold']);
   await page.getByRole('button', { name: /^Backyard barbecue/ }).click();
-  await saveScreenshots(page, 'overview-upcoming', ['phone', 'small', 'tablet']);
+  await saveScreenshots(page, 'overview-upcoming', ['phone', 'small', 'tablet', 'flatFold', 'halfFold']);
   await page.getByRole('button', { name: 'More', exact: true }).click();
   await saveScreenshot(page, 'events-menu');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();

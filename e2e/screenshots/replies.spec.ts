@@ -59,7 +59,19 @@ async function createAnsweredHost() {
 test('no sent events', async ({ openDevice }) => {
   const page = await openDevice({ path: '/replies' });
   await expect(page.getByRole('heading', { name: 'No replies yet' })).toBeVisible();
-  await saveScreenshot(page, 'replies-empty');
+  await saveScreenshots(page, 'replies-empty', ['phone', 'small', 'tablet', 'flatFold']);
+});
+
+test('loading and failure', async ({ openDevice }) => {
+  const page = await openDevice({ host: await createAnsweredHost(), path: '/replies' });
+  await expect(page.getByRole('heading', { name: '16 coming' })).toBeVisible();
+  await setDevSettings(page, { network: 'slow' });
+  await page.getByRole('button', { name: /Switch event/ }).click();
+  await page.getByRole('radio', { name: /^Clara’s party/ }).click();
+  await saveScreenshot(page, 'replies-loading');
+  await setDevSettings(page, { network: 'offline' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await saveScreenshot(page, 'replies-failed');
 });
 
 test('replies', async ({ openDevice }) => {

@@ -1,6 +1,10 @@
-import { addGuests, createEvent, createHost, createSentEvent, markGuestsSent } from '../support/api';
+import { randomUUID } from 'node:crypto';
+
+import { addGuests, createEvent, createHost, createSentEvent, markGuestsSent, moveEventToPast } from '../support/api';
 import { answerComposer, type DeviceOptions, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
+import { pressButton } from '../support/editor';
 import { expect, test } from '../support/fixtures';
+import { addPersonByHand } from '../support/guests';
 
 const GUESTS = [
   { name: 'Ann Whitaker' },
@@ -100,6 +104,45 @@ test('missing date', async ({ openDevice }) => {
   const page = await openDevice({ host, path: `/event/${await createEvent(host, { startAt: null })}/send` });
   await expect(page.getByRole('heading', { name: 'Almost ready' })).toBeVisible();
   await saveScreenshot(page, 'send-incomplete');
+});
+
+test('signed out', async ({ openDevice }) => {
+  const page = await openDevice({ path: '/occasions/barbecue' });
+  await pressButton(page, 'Use this design');
+  await pressButton(page, /^Next Saturday/);
+  await page.getByRole('button', { name: 'Guests', exact: true }).last().click();
+  await saveScreenshots(page, 'send-before-guests', ['phone', 'tablet', 'flatFold']);
+  await addPersonByHand(page, { name: 'Ann Lee', phone: '(202) 555-0114' });
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Close');
+  await saveScreenshot(page, 'send-signed-out');
+});
+
+test('free event already sent', async ({ openDevice }) => {
+  const host = await createHost();
+  await createSentEvent(host, GUESTS.slice(0, 1));
+  const eventId = await createEvent(host);
+  await addGuests(host, eventId, GUESTS.slice(0, 1));
+  const page = await openDevice({ host, path: `/event/${eventId}/send` });
+  await expect(page.getByRole('heading', { name: 'Keep celebrating' })).toBeVisible();
+  await saveScreenshots(page, 'send-unlock', ['phone', 'tablet']);
+  await pressButton(page, 'Close');
+  await saveScreenshot(page, 'send-locked');
+});
+
+test('ended event', async ({ openDevice }) => {
+  const host = await createHost();
+  const event = await createSentEvent(host, GUESTS.slice(0, 1));
+  await moveEventToPast(event.id);
+  const page = await openDevice({ host, path: `/event/${event.id}/send` });
+  await expect(page.getByRole('heading', { name: 'This event has ended' })).toBeVisible();
+  await saveScreenshot(page, 'send-ended');
+});
+
+test('deleted event', async ({ openDevice }) => {
+  const page = await openDevice({ host: await createHost(), path: `/event/${randomUUID()}/send` });
+  await expect(page.getByRole('heading', { name: 'This event no longer exists' })).toBeVisible();
+  await saveScreenshot(page, 'send-deleted');
 });
 
 test('loading and offline', async ({ openDevice }) => {

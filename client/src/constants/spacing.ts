@@ -31,7 +31,6 @@ export const sizes = {
   iconLarge: 28,
   iconStroke: 1.75,
   iconTile: 36,
-  iconTileLarge: 64,
   avatar: 44,
   avatarMedium: 40,
   avatarSmall: 32,

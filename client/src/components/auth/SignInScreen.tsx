@@ -18,16 +18,17 @@ import { signIn } from '@/sync/auth';
 import { AuthLayout } from './AuthLayout';
 import { CurrentPasswordField, EmailField } from './CredentialFields';
 
-const SUBTITLE_BY_PURPOSE: Record<SignInPurpose, string> = {
-  send: 'Sign in to send. Your drafts come with you.',
-  purchase: 'Sign in first, so Unlock All stays yours.',
-  sync: 'Your events and lists, on every device.',
+const HEADING_BY_PURPOSE: Record<SignInPurpose, { title: string; subtitle: string }> = {
+  send: { title: 'Sign in to send', subtitle: 'Your drafts come with you.' },
+  purchase: { title: 'Sign in to unlock', subtitle: 'So Unlock All stays yours on every device.' },
+  sync: { title: 'Welcome back', subtitle: 'Your events and lists, on every device.' },
 };
+const EXPIRED_SESSION_HEADING = { title: 'Welcome back', subtitle: 'Sign in again. Your changes are kept.' };
 
 export function SignInScreen(): ReactElement {
   const passwordRef = useRef<TextInput>(null);
   const closeAuthFlow = useCloseAuthFlow();
-  const purpose = signInRequestStore.usePendingRequest((state) => state.request?.input ?? 'send');
+  const purpose = signInRequestStore.usePendingRequest((state) => state.request?.input ?? 'sync');
   const isSessionExpired = useIsSessionExpired();
   const magicLink = useMagicLinkSender();
   const form = useForm({
@@ -49,10 +50,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <AuthLayout
-      title="Welcome back"
-      subtitle={isSessionExpired ? 'Sign in again. Your changes are kept.' : SUBTITLE_BY_PURPOSE[purpose]}
-    >
+    <AuthLayout {...(isSessionExpired ? EXPIRED_SESSION_HEADING : HEADING_BY_PURPOSE[purpose])}>
       <EmailField {...form.getFieldProps('email')} onSubmitEditing={() => passwordRef.current?.focus()} />
       <CurrentPasswordField ref={passwordRef} {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
       <View style={styles.forgotLink}>

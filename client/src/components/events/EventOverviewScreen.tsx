@@ -131,7 +131,7 @@ function PastActions({ event, onReuse }: { event: EventListing; onReuse: () => v
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   shortcut: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   message: { gap: spacing.sm },
 });

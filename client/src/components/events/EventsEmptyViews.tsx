@@ -12,12 +12,11 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import type { EventGroup } from '@/hooks/events/useEventsTab';
 import { openOccasionPicker } from '@/hooks/navigation';
-import { getFittingWidth } from '@/lib/layout';
+import { getEmptyArtworkHeight, getFittingWidth } from '@/lib/layout';
 
 import { POSTER_ASPECT_RATIO } from './EventPoster';
 
 export const EMPTY_FAN_DESIGN_ID = 'birthday-cake';
-const FAN_HEIGHT_RATIO = 0.37;
 const SKELETON_MAX_WIDTH = 390;
 
 const EMPTY_GROUP_TEXTS = {
@@ -32,7 +31,7 @@ const EMPTY_GROUP_TEXTS = {
 
 export function NoEventsView(): ReactElement {
   const { width, height } = useWindowDimensions();
-  const fanBounds = { width: width - 2 * spacing.screen, height: height * FAN_HEIGHT_RATIO };
+  const fanBounds = { width: width - 2 * spacing.screen, height: getEmptyArtworkHeight(height) };
   return (
     <EmptyView
       artwork={<CardFan width={getFittingWidth(fanBounds, FAN_ASPECT_RATIO)} centerDesignId={EMPTY_FAN_DESIGN_ID} />}

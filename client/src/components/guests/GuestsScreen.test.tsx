@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDraft, keepDraft } from '@/store/events';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
@@ -14,6 +14,15 @@ async function addByHand(fields) {
   fillFields(fields);
   await pressControl('Add guest');
 }
+
+describe('without guests', () => {
+  it('turns the group link on', async () => {
+    const { event } = await renderGuestsScreen();
+    fireEvent.press(screen.getByRole('switch', { name: /^Or share one link/ }));
+    await advanceTime(5000);
+    expect(event.fields.groupLinkEnabled).toBe(true);
+  });
+});
 
 describe('adding by hand', () => {
   it('uploads the guest with the phone in E.164', async () => {

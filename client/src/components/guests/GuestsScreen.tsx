@@ -1,12 +1,15 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
 
 import type { Guest } from '@/api/types';
+import { EventToggle } from '@/components/editor/EventToggle';
 import { EventFlowHeader } from '@/components/invitation/EventFlowHeader';
 import { SaveToListSheet } from '@/components/lists/SaveToListSheet';
 import { SyncProblemNotice } from '@/components/sync/SyncProblemNotice';
 import { ButtonPair } from '@/components/ui/ButtonPair';
+import { Card } from '@/components/ui/Card';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -14,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useEventSelector } from '@/hooks/events/useEvent';
+import { useEventMetadata, useEventSelector } from '@/hooks/events/useEvent';
 import { ensureWithinPlan } from '@/hooks/guests/peopleActions';
 import { useCarriedNotes } from '@/hooks/guests/useCarriedNotes';
 import { useGuests } from '@/hooks/guests/useGuests';
@@ -36,6 +39,8 @@ export function GuestsScreen({ target }: { target: PeopleTarget }): ReactElement
   const { guests, loadState } = useGuests(eventId);
   const isUnlocked = useAccount()?.unlocked ?? false;
   const hasGroupLink = useEventSelector(eventId, ({ groupLinkEnabled }) => groupLinkEnabled);
+  // Once links are issued, the setting changes only through the editor's "Save changes".
+  const hasLinks = useEventMetadata(eventId, (metadata) => Boolean(metadata?.linksIssuedAt));
   const carriedNotes = useCarriedNotes(eventId, guests);
   const [isReviewRequested, setIsReviewRequested] = useState(false);
   const saveSheet = useSheetValue<Guest[]>();
@@ -123,8 +128,21 @@ export function GuestsScreen({ target }: { target: PeopleTarget }): ReactElement
         }
         emptyMessage={
           hasGroupLink
-            ? 'Add people for their own link and a personal note, or go on to Send and share your group link.'
+            ? 'Go on to Send to share your link. Add people here to give them their own.'
             : 'Everyone you add gets their own link, and needs no app or account to reply.'
+        }
+        emptyAction={
+          !hasLinks && (
+            <Card hasRows>
+              <EventToggle
+                eventId={eventId}
+                name="groupLinkEnabled"
+                icon={Link}
+                title="Or share one link"
+                subtitle="Guests add their own names"
+              />
+            </Card>
+          )
         }
       />
       {saveSheet.value && (

@@ -32,6 +32,8 @@ interface PeopleEditorProps {
   countLabel: string;
   countDetail?: ReactNode;
   emptyMessage: string;
+  /** Shown below `emptyMessage`. */
+  emptyAction?: ReactNode;
   /** Leaves only the heading and the rows. */
   isCompact?: boolean;
 }
@@ -44,6 +46,7 @@ export function PeopleEditor({
   countLabel,
   countDetail,
   emptyMessage,
+  emptyAction,
   isCompact = false,
 }: PeopleEditorProps): ReactElement {
   const [query, setQuery] = useState<string | null>(null);
@@ -75,6 +78,13 @@ export function PeopleEditor({
     </View>
   );
 
+  const emptyView = (
+    <View style={styles.empty}>
+      <Text color="textSecondary">{emptyMessage}</Text>
+      {emptyAction}
+    </View>
+  );
+
   return (
     <>
       {isSearching && (
@@ -103,7 +113,7 @@ export function PeopleEditor({
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={isSearching ? null : listHeader}
-        ListEmptyComponent={isSearching ? NoMatches : <Text color="textSecondary">{emptyMessage}</Text>}
+        ListEmptyComponent={isSearching ? NoMatches : emptyView}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -136,6 +146,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   listContent: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xxxl },
   header: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  empty: { gap: spacing.lg },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: spacing.xxxl + spacing.sm },
   searchRow: {
     flexDirection: 'row',

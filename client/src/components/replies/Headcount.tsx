@@ -16,6 +16,7 @@ import { STATUS_STYLES } from './StatusBadge';
 export function Headcount({ replies, isPast }: { replies: Replies; isPast: boolean }): ReactElement {
   const { headcount, maybeHeadcount, counts, guests } = replies;
   const verb = isPast ? 'came' : 'coming';
+  const repliedText = `${guests.filter(hasReplied).length} of ${formatCount(guests.length, 'guest')} replied`;
   const maybeText = maybeHeadcount > 0 && !isPast ? ` · ${maybeHeadcount} more maybe` : '';
   return (
     <View style={styles.container}>
@@ -30,7 +31,7 @@ export function Headcount({ replies, isPast }: { replies: Replies; isPast: boole
             {verb}
           </Text>
           <Text variant="small" maxFontSizeMultiplier={fontScaleCaps.compact}>
-            {guests.filter(hasReplied).length} of {formatCount(guests.length, 'guest')} replied{maybeText}
+            {guests.length === 0 ? 'Nobody has joined yet' : repliedText + maybeText}
           </Text>
         </View>
       </View>

@@ -6,15 +6,15 @@ import { CARD_ASPECT_RATIO } from '@/constants/card';
 import { shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { getDesign } from '@/lib/catalog';
+import { getEmptyArtworkHeight } from '@/lib/layout';
 
 import { StatusBadge } from './StatusBadge';
 
 export const NO_REPLIES_DESIGN_ID = 'barbecue-dusk';
-const CARD_HEIGHT_RATIO = 0.32;
 
 /** An invitation with answers arriving around it. */
 export function NoRepliesArtwork(): ReactElement {
-  const cardWidth = useWindowDimensions().height * CARD_HEIGHT_RATIO * CARD_ASPECT_RATIO;
+  const cardWidth = getEmptyArtworkHeight(useWindowDimensions().height) * CARD_ASPECT_RATIO;
   return (
     <View aria-hidden>
       <InvitationCard

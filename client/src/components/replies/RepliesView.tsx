@@ -93,7 +93,7 @@ export function RepliesView({ event, replies, onRefresh, onScroll }: RepliesView
           }
           ListEmptyComponent={
             <Text color="textSecondary" align="center" style={styles.emptyText}>
-              {replies.guests.length === 0 ? 'Guests appear here as they join by your group link.' : 'No guests match.'}
+              {replies.guests.length === 0 ? 'Guests appear here as they join.' : 'No guests match.'}
             </Text>
           }
           ListFooterComponent={

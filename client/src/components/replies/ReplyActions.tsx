@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Heart from 'lucide-react-native/icons/heart';
+import Link from 'lucide-react-native/icons/link';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -34,7 +35,8 @@ function listNextSteps(event: EventListing, { guests, counts }: Replies): Button
     icon: Send,
     onPress: () => openSend(event.id, 'invitation'),
   };
-  return counts.unsent > 0 ? [send, ...reminders] : reminders;
+  const share = { label: 'Share the group link', icon: Link, onPress: () => openSend(event.id, 'invitation') };
+  return [...(counts.unsent > 0 ? [send] : []), ...reminders, ...(event.groupLinkEnabled ? [share] : [])];
 }
 
 export function ReplyActions({ event, replies }: { event: EventListing; replies: Replies }): ReactElement {

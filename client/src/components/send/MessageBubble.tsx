@@ -17,7 +17,7 @@ interface MessageBubbleProps extends MessageParts {
   onEdit: () => void;
 }
 
-const ARTWORK_ASPECT_RATIO = 2.7;
+const ARTWORK_ASPECT_RATIO = 2.3;
 
 /** The message as a guest's phone shows it: a link brings a picture of the design. */
 export function MessageBubble({ design, guestName, text, url, onEdit }: MessageBubbleProps): ReactElement {

@@ -20,23 +20,24 @@ interface SendLayoutProps {
   footer: ReactNode;
   recipients: Recipient[];
   currentIndex: number;
+  /** The rows that a single column shows until it is expanded. */
+  collapsedRowCount: number;
   renderRecipient: ListRenderItem<Recipient>;
 }
-
-const COLLAPSED_ROW_COUNT = 3;
 
 const getRecipientKey = ({ id }: Recipient): string => id;
 
 /** Shows only the rows around the current guest until asked, so that the message and the group link stay in view. */
 function SingleColumn(props: SendLayoutProps): ReactElement {
-  const { queueKey, summary, groupLinkCard, footer, recipients, currentIndex, renderRecipient } = props;
+  const { queueKey, summary, groupLinkCard, footer, recipients, currentIndex, collapsedRowCount, renderRecipient } =
+    props;
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsible = recipients.length > COLLAPSED_ROW_COUNT;
+  const isCollapsible = recipients.length > collapsedRowCount;
 
   return (
     <SendFrame queueKey={queueKey} isScrollable={false} footer={footer}>
       <FlashList
-        data={isExpanded ? recipients : getVisibleRange(recipients, currentIndex, COLLAPSED_ROW_COUNT)}
+        data={isExpanded ? recipients : getVisibleRange(recipients, currentIndex, collapsedRowCount)}
         keyExtractor={getRecipientKey}
         renderItem={renderRecipient}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -32,6 +32,12 @@ interface SendQueueViewProps {
   canSendText: boolean;
 }
 
+/** As many rows as fit on a phone with the group link's card and the finished heading's second line. */
+function getCollapsedRowCount(hasGroupLink: boolean, isFinished: boolean): number {
+  if (!hasGroupLink) return 4;
+  return isFinished ? 2 : 3;
+}
+
 export function SendQueueView({ queueKey, event, prepared, canSendText }: SendQueueViewProps): ReactElement {
   const { eventId, kind } = queueKey;
   const { groupTextUrl } = prepared;
@@ -111,6 +117,7 @@ export function SendQueueView({ queueKey, event, prepared, canSendText }: SendQu
         footer={footer}
         recipients={recipients}
         currentIndex={currentIndex}
+        collapsedRowCount={getCollapsedRowCount(groupLink !== null, progress.isFinished)}
         renderRecipient={({ item }) => (
           <RecipientRow
             recipient={item}

@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { sizes, spacing } from '@/constants/spacing';
+import { applyOpacity, colors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/spacing';
 
 import { Button, type ButtonProps } from './Button';
-import { IconTile } from './IconTile';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface EmptyViewProps {
@@ -30,7 +31,7 @@ export function EmptyView({
 }: EmptyViewProps): ReactElement {
   return (
     <View style={[styles.container, style]}>
-      {artwork ?? (icon && <IconTile icon={icon} size={sizes.iconTileLarge} />)}
+      {artwork ?? (icon && <IconMedallion icon={icon} />)}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -49,6 +50,18 @@ export function EmptyView({
   );
 }
 
+function IconMedallion({ icon }: { icon: LucideIcon }): ReactElement {
+  return (
+    <View style={styles.ring}>
+      <View style={styles.ring}>
+        <View style={styles.ring}>
+          <Icon icon={icon} size={sizes.iconLarge} color={colors.accent} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
@@ -57,6 +70,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
+  ring: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: applyOpacity(colors.accent, 0.06) },
   texts: { gap: spacing.sm, maxWidth: 300 },
   actions: { gap: spacing.xs, maxWidth: '100%' },
   button: { paddingHorizontal: spacing.xxl },

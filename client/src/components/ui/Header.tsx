@@ -34,11 +34,10 @@ export function Header({
   sideWidth = sizes.touchTarget,
 }: HeaderProps): ReactElement {
   const isCentered = titleVariant === 'center';
-  const sideStyle = isCentered && { flexGrow: 1, minWidth: sideWidth };
   return (
     <View style={styles.header}>
       {leading !== 'none' && (
-        <View style={sideStyle || styles.inlineBackButton}>
+        <View style={isCentered ? [styles.leadingSide, { flexBasis: sideWidth }] : styles.inlineBackButton}>
           <IconButton
             icon={leading === 'close' ? X : ChevronLeft}
             label={leading === 'close' ? 'Close' : 'Back'}
@@ -58,7 +57,7 @@ export function Header({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.trailing, sideStyle]}>{trailing}</View>
+      <View style={[styles.trailing, isCentered && { flexGrow: 1, minWidth: sideWidth }]}>{trailing}</View>
     </View>
   );
 }
@@ -71,6 +70,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.screen,
   },
+  // Gives up its spare room long before the title is truncated.
+  leadingSide: { flexGrow: 1, flexShrink: 100, minWidth: sizes.touchTarget },
   title: { flex: 1 },
   inlineBackButton: { marginRight: spacing.xs },
   centeredTitle: { flexShrink: 1 },

@@ -17,7 +17,7 @@ export function IconTile({ icon, size = sizes.iconTile, tone }: IconTileProps): 
   const { foreground, background } = tone ? tones[tone] : { foreground: colors.text, background: colors.tileFill };
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: background }]}>
-      <Icon icon={icon} color={foreground} size={size >= sizes.iconTileLarge ? sizes.iconLarge : sizes.icon} />
+      <Icon icon={icon} color={foreground} />
     </View>
   );
 }
