@@ -18,7 +18,7 @@ import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useEventMetadata, useEventSelector } from '@/hooks/events/useEvent';
-import { ensureWithinPlan } from '@/hooks/guests/peopleActions';
+import { ensureWithinPlan } from '@/hooks/guests/freeGuestLimit';
 import { useCarriedNotes } from '@/hooks/guests/useCarriedNotes';
 import { useGuests } from '@/hooks/guests/useGuests';
 import { openEventScreen } from '@/hooks/navigation';

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   ring: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: applyOpacity(colors.accent, 0.06) },
-  texts: { gap: spacing.sm, maxWidth: 300 },
+  texts: { gap: spacing.sm, maxWidth: sizes.textMaxWidth },
   actions: { gap: spacing.xs, maxWidth: '100%' },
   button: { paddingHorizontal: spacing.xxl },
 });

@@ -3,18 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import type { Guest } from '@/api/types';
 import { limits } from '@/constants/limits';
 import { getDeviceServices } from '@/device/services';
-import { getAccount } from '@/hooks/account/useAccount';
-import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import { mergeDuplicateGuests, type MergeResult } from '@/lib/guests/mergeDuplicateGuests';
 import { CONTACT_FIELDS, getContactKey, type Person } from '@/lib/guests/person';
 import type { PersonError } from '@/lib/guests/validatePerson';
-import { exceedsGuestLimit } from '@/lib/plan';
 import { formatCount } from '@/lib/text';
 import { confirm } from '@/store/confirm';
-import { requestGuestChoice } from '@/store/guestChoice';
 import { addMergeReports } from '@/store/mergeReports';
 import { createHasLinkPredicate, editPeople, getPeople, type PeopleTarget, type StoredPerson } from '@/store/people';
 import { showToast } from '@/store/toast';
+
+import { exceedsFreeLimit, resolveFreeLimit } from './freeGuestLimit';
 
 export function formatPeopleCount(count: number, kind: PeopleTarget['kind']): string {
   return kind === 'event' ? formatCount(count, 'guest') : formatCount(count, 'person', 'people');
@@ -35,29 +33,11 @@ function saveMergedPeople(target: PeopleTarget, people: StoredPerson[]): MergeRe
   return result;
 }
 
-function exceedsFreeLimit(target: PeopleTarget, count: number): boolean {
-  return target.kind === 'event' && !getAccount()?.unlocked && exceedsGuestLimit(count, false);
-}
-
 /** Tells whether `addPeople` would open the Unlock screen for `person`. */
 export function requiresUnlock(target: PeopleTarget, person: Person): boolean {
   const currentPeople = getPeople(target);
   const { guests } = mergePeople(target, [...currentPeople, createStoredPerson(person)]);
   return guests.length > currentPeople.length && exceedsFreeLimit(target, guests.length);
-}
-
-/** Offers Unlock All or a choice among `guests`. Resolves to the IDs to leave out, or to null when the host cancels. */
-async function resolveFreeLimit(target: PeopleTarget, guests: StoredPerson[]): Promise<ReadonlySet<string> | null> {
-  const lockedIds = new Set(guests.filter(createHasLinkPredicate(target)).map(({ id }) => id));
-  const currentIds = getPeople(target).map(({ id }) => id);
-  const isAlreadyOverLimit = currentIds.length > limits.freeGuestCount;
-  const canChoose = lockedIds.size < limits.freeGuestCount || isAlreadyOverLimit;
-  const result = await requestUnlock({ kind: 'guests', guestCount: guests.length, canChoose });
-  if (result !== 'choose') return result === 'unlocked' ? new Set() : null;
-
-  const initialIds = isAlreadyOverLimit ? lockedIds : new Set(currentIds);
-  const keptIds = await requestGuestChoice({ guests, initialIds, lockedIds });
-  return keptIds && new Set(guests.map(({ id }) => id).filter((id) => !keptIds.has(id)));
 }
 
 function reportAddition(target: PeopleTarget, addedPeople: StoredPerson[], mergeCount: number): void {
@@ -105,16 +85,6 @@ export async function addPeople(target: PeopleTarget, people: Person[], source: 
     result.merges.length,
   );
   return true;
-}
-
-/** Brings an event that is already over the free limit within the plan. Resolves to false when the host cancels. */
-export async function ensureWithinPlan(eventId: string): Promise<boolean> {
-  const target: PeopleTarget = { kind: 'event', id: eventId };
-  const guests = getPeople(target);
-  if (!exceedsFreeLimit(target, guests.length)) return true;
-  const excludedIds = await resolveFreeLimit(target, guests);
-  if (excludedIds?.size) editPeople(target, (people) => people.filter(({ id }) => !excludedIds.has(id)));
-  return excludedIds !== null;
 }
 
 /** Saves an edit, merging the person into any duplicate. Returns the errors when that would drop a guest with a link. */

@@ -5,7 +5,7 @@ import { getDeviceServices } from '@/device/services';
 import { requestSignIn } from '@/hooks/account/requestSignIn';
 import { getAccount } from '@/hooks/account/useAccount';
 import { useEventSelector } from '@/hooks/events/useEvent';
-import { ensureWithinPlan } from '@/hooks/guests/peopleActions';
+import { ensureWithinPlan } from '@/hooks/guests/freeGuestLimit';
 import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import { getEventStatus } from '@/lib/events/eventStatus';
 import { exceedsGuestLimit } from '@/lib/plan';
