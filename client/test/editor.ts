@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { getEventFields } from '@/store/events';
 
 import { seedEvent, signInToFakeApi } from './fakeApi';
@@ -18,13 +16,4 @@ export async function renderEditor(seed?: Parameters<typeof seedEvent>[1], { isU
   const view = await renderApp(`/event/${event.id}/edit`);
   await waitForSync();
   return { api, account, event, view, getLocalFields: () => getEventFields(event.id) };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }

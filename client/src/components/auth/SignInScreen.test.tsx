@@ -1,9 +1,9 @@
+import { pressControl, typeText } from '@test/interactions';
 import { router } from 'expo-router';
 
 import { requestSignIn } from '@/hooks/account/requestSignIn';
 import { useSessionStore } from '@/store/session';
 import { setDevSettings } from '@test/device';
-import { pressButton, typeText } from '@test/editor';
 import { connectFakeApi, FakeError, TEST_PASSWORD } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { act, screen } from '@testing-library/react-native';
@@ -28,12 +28,12 @@ async function openSignIn() {
 async function submitCredentials(email: string, password: string) {
   typeText('Email', email);
   typeText('Password', password);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 }
 
 async function requestMagicLink() {
   typeText('Email', 'priya@example.com');
-  await pressButton('Email me a link');
+  await pressControl('Email me a link');
 }
 
 async function openDeepLink(email: string) {
@@ -53,7 +53,7 @@ test('signing in returns to the caller and resolves its request to true', async 
 test('closing resolves the request to false', async () => {
   const { onResult } = await openSignIn();
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(onResult).toHaveBeenCalledWith(false);
 });
@@ -62,7 +62,7 @@ test('switching to sign-up keeps the email and the request', async () => {
   const { onResult } = await openSignIn();
   typeText('Email', 'sam@example.com');
 
-  await pressButton('Create an account');
+  await pressControl('Create an account');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
   expect(onResult).not.toHaveBeenCalled();

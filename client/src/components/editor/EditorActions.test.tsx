@@ -1,6 +1,7 @@
+import { pressControl, typeText } from '@test/interactions';
 import { act, screen } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
-import { pressButton, renderEditor, typeText, waitForSync } from '@test/editor';
+import { renderEditor, waitForSync } from '@test/editor';
 import { createGuest, deleteOnOtherDevice } from '@test/sync';
 
 import { editGuests } from '@/store/guests';
@@ -8,7 +9,7 @@ import { editGuests } from '@/store/guests';
 const renderSentEvent = () => renderEditor({ isSent: true, place: 'Home', guests: [{ name: 'Ann' }] });
 
 async function saveChanges() {
-  await pressButton('Save changes');
+  await pressControl('Save changes');
   await waitForSync();
 }
 
@@ -26,14 +27,14 @@ describe('an event whose links are issued', () => {
     const { view, event } = await renderSentEvent();
     typeText('Place', 'The park');
     await saveChanges();
-    await pressButton('Tell your guests');
+    await pressControl('Tell your guests');
     expect(view.getPathnameWithParams()).toBe(`/event/${event.id}/send?kind=update`);
   });
 
   it('does not offer an update after a change of message', async () => {
     await renderSentEvent();
     typeText('Message', 'Bring a blanket');
-    await pressButton('Save changes');
+    await pressControl('Save changes');
     expect(await screen.findByText('Guests now see your changes')).toBeOnTheScreen();
     expect(screen.queryByText('Tell your guests?')).toBeNull();
   });
@@ -65,15 +66,15 @@ describe('an event whose links are issued', () => {
   it('discards edits after confirmation', async () => {
     await renderSentEvent();
     typeText('Place', 'The park');
-    await pressButton('Discard');
-    await pressButton('Discard changes');
+    await pressControl('Discard');
+    await pressControl('Discard changes');
     expect(screen.getByLabelText('Place')).toHaveDisplayValue('Home');
   });
 
   it('refuses to save an empty title', async () => {
     const { event } = await renderSentEvent();
     typeText('Title', ' ');
-    await pressButton('Save changes');
+    await pressControl('Save changes');
     expect(screen.getByText('Your invitation needs a title.')).toBeOnTheScreen();
     expect(event.fields.title).toBe('Summer cookout');
   });

@@ -1,6 +1,7 @@
+import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
-import { pressButton, renderEditor, typeText, waitForSync } from '@test/editor';
+import { renderEditor, waitForSync } from '@test/editor';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
 import { renderApp } from '@test/renderApp';
 
@@ -64,7 +65,7 @@ describe('text limits', () => {
   it('does not continue to Guests while a field is too long', async () => {
     const { view, event } = await renderEditor();
     typeText('Place', 'a'.repeat(301));
-    await pressButton('Guests');
+    await pressControl('Guests');
     expect(screen.getByText(/“Place” is too long/)).toBeOnTheScreen();
     expect(view.getPathname()).toBe(`/event/${event.id}/edit`);
   });
@@ -74,11 +75,11 @@ describe('suggestions', () => {
   it('restores the host’s message after trying several suggestions', async () => {
     const { getLocalFields } = await renderEditor({ message: 'My own words' });
     for (const suggestion of [FIRST_SUGGESTION, SECOND_SUGGESTION]) {
-      await pressButton('Suggest wording');
-      await pressButton(suggestion);
+      await pressControl('Suggest wording');
+      await pressControl(suggestion);
     }
     expect(getLocalFields()?.message).toBe(SECOND_SUGGESTION);
-    await pressButton('Undo');
+    await pressControl('Undo');
     expect(getLocalFields()?.message).toBe('My own words');
   });
 
@@ -88,7 +89,7 @@ describe('suggestions', () => {
     const event = seedEvent(account, { place: '' });
     await renderApp(`/event/${event.id}/edit`);
     await waitForSync();
-    await pressButton('Sligo Creek Park, Pavilion 2');
+    await pressControl('Sligo Creek Park, Pavilion 2');
     expect(screen.getByLabelText('Place')).toHaveDisplayValue('Sligo Creek Park\nPavilion 2');
   });
 });
@@ -120,7 +121,7 @@ describe('half-folded', () => {
 describe('a missing event', () => {
   it('leads back to Events', async () => {
     const view = await renderApp('/event/00000000-0000-4000-8000-000000000000/edit');
-    await pressButton('Back to Events');
+    await pressControl('Back to Events');
     expect(view.getPathname()).toBe('/events');
   });
 });

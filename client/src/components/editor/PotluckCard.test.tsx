@@ -1,5 +1,6 @@
+import { pressControl, typeText } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderEditor, typeText } from '@test/editor';
+import { renderEditor } from '@test/editor';
 
 const SALAD = { id: 'salad', name: 'Green salad', quantityNeeded: 2 };
 const PIE = { id: 'pie', name: 'Pie', quantityNeeded: 1 };
@@ -16,41 +17,41 @@ const renderClaimedPotluck = () =>
 describe('dishes', () => {
   it('adds a typed dish with its quantity', async () => {
     const { getLocalFields } = await renderPotluck();
-    await pressButton('Add a dish');
+    await pressControl('Add a dish');
     typeText('Dish', '  Iced   tea ');
-    await pressButton('Increase quantity');
-    await pressButton('Add dish');
+    await pressControl('Increase quantity');
+    await pressControl('Add dish');
     expect(getLocalFields()?.dishes.at(-1)).toMatchObject({ name: 'Iced tea', quantityNeeded: 2 });
   });
 
   it('adds a suggestion with one tap', async () => {
     const { getLocalFields } = await renderPotluck();
-    await pressButton('Add a dish');
-    await pressButton('Coleslaw');
+    await pressControl('Add a dish');
+    await pressControl('Coleslaw');
     expect(getLocalFields()?.dishes.at(-1)?.name).toBe('Coleslaw');
   });
 
   it('refuses a dish that is already listed', async () => {
     await renderPotluck();
-    await pressButton('Add a dish');
+    await pressControl('Add a dish');
     typeText('Dish', 'PIE');
-    await pressButton('Add dish');
+    await pressControl('Add dish');
     expect(screen.getByText('That dish is already on the list')).toBeOnTheScreen();
   });
 
   it('renames a dish', async () => {
     const { getLocalFields } = await renderPotluck();
-    await pressButton('Edit Pie');
+    await pressControl('Edit Pie');
     typeText('Dish', 'Apple pie');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(getLocalFields()?.dishes[0]).toEqual({ ...PIE, name: 'Apple pie' });
   });
 
   it('restores a deleted dish to its position on Undo', async () => {
     const { getLocalFields } = await renderPotluck();
-    await pressButton('Remove Pie');
+    await pressControl('Remove Pie');
     expect(getLocalFields()?.dishes).toEqual([SALAD]);
-    await pressButton('Undo');
+    await pressControl('Undo');
     expect(getLocalFields()?.dishes).toEqual([PIE, SALAD]);
   });
 });
@@ -58,14 +59,14 @@ describe('dishes', () => {
 describe('a claimed dish', () => {
   it('cannot go below the claimed quantity', async () => {
     await renderClaimedPotluck();
-    await pressButton(/^Edit Green salad/);
+    await pressControl(/^Edit Green salad/);
     expect(screen.getByRole('button', { name: 'Decrease quantity' })).toBeDisabled();
   });
 
   it('stays when its deletion is not confirmed', async () => {
     const { getLocalFields } = await renderClaimedPotluck();
-    await pressButton('Remove Green salad');
-    await pressButton('Keep it');
+    await pressControl('Remove Green salad');
+    await pressControl('Keep it');
     expect(getLocalFields()?.dishes).toEqual([SALAD]);
   });
 });

@@ -1,6 +1,7 @@
+import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device } from '@test/device';
-import { pressButton, renderEditor, typeText } from '@test/editor';
+import { renderEditor } from '@test/editor';
 import { getInstantInDays } from '@test/fakeApi';
 
 // 18:00 to 21:00 in New York.
@@ -17,20 +18,20 @@ describe('start', () => {
     const { getLocalFields } = await renderEditor({ startAt: null });
     chooseDay('2099-07-17');
     chooseTime('19:30');
-    await pressButton(/^Starts/);
+    await pressControl(/^Starts/);
     expect(getLocalFields()?.startAt).toBe('2099-07-17T23:30:00.000Z');
   });
 
   it('stays empty when the time picker is cancelled', async () => {
     const { getLocalFields } = await renderEditor({ startAt: null });
     chooseDay('2099-07-17');
-    await pressButton(/^Starts/);
+    await pressControl(/^Starts/);
     expect(getLocalFields()?.startAt).toBeNull();
   });
 
   it('is set by a quick pick', async () => {
     await renderEditor({ startAt: null });
-    await pressButton(/^Next Saturday/);
+    await pressControl(/^Next Saturday/);
     expect(screen.getByRole('button', { name: /^Start date, Sat/ })).toBeOnTheScreen();
   });
 
@@ -47,7 +48,7 @@ describe('start', () => {
   it('is explained when it moves out of a daylight-saving gap', async () => {
     await renderEditor({ startAt: '2099-03-08T22:00:00.000Z' });
     chooseTime('02:30');
-    await pressButton(/^Start time/);
+    await pressControl(/^Start time/);
     expect(screen.getByText('Clocks skip ahead that night, so this moved to 3:30 AM.')).toBeOnTheScreen();
   });
 });
@@ -56,27 +57,27 @@ describe('end', () => {
   it('moves with the start', async () => {
     const { getLocalFields } = await renderEditor(EVENING);
     chooseDay('2099-07-24');
-    await pressButton(/^Start date/);
+    await pressControl(/^Start date/);
     expect(getLocalFields()?.endAt).toBe('2099-07-25T01:00:00.000Z');
   });
 
   it('passes midnight', async () => {
     const { getLocalFields } = await renderEditor({ ...EVENING, endAt: null });
     chooseTime('01:00');
-    await pressButton('Add an end time');
+    await pressControl('Add an end time');
     expect(getLocalFields()?.endAt).toBe('2099-07-18T05:00:00.000Z');
   });
 
   it('is explained when it is before the start', async () => {
     await renderEditor({ ...EVENING, endAt: '2099-07-18T05:00:00.000Z' });
     chooseDay('2099-07-17');
-    await pressButton(/^End date/);
+    await pressControl(/^End date/);
     expect(screen.getByText('The end has to be after the start.')).toBeOnTheScreen();
   });
 
   it('can be removed', async () => {
     const { getLocalFields } = await renderEditor(EVENING);
-    await pressButton('Remove end');
+    await pressControl('Remove end');
     expect(getLocalFields()?.endAt).toBeNull();
   });
 });
@@ -84,7 +85,7 @@ describe('end', () => {
 describe('time zone', () => {
   it('is found by city and keeps the wall-clock time', async () => {
     const { getLocalFields } = await renderEditor(EVENING);
-    await pressButton(/^Time zone/);
+    await pressControl(/^Time zone/);
     typeText('Search time zones', 'mumbai');
     fireEvent.press(screen.getByRole('radio', { name: /^India Time/ }));
     expect(getLocalFields()).toMatchObject({ timezone: 'Asia/Kolkata', startAt: '2099-07-17T12:30:00.000Z' });

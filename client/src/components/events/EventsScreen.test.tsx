@@ -1,5 +1,6 @@
 import { setDevSettings } from '@test/device';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
+import { pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -16,14 +17,9 @@ async function renderEvents(...seeds) {
   return { api, account, events };
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-}
-
 test('with no events it offers to create one', async () => {
   await renderEvents();
-  await press('button', 'Create an event');
+  await pressControl('Create an event');
   expect(screen).toHavePathname('/occasions');
 });
 
@@ -54,13 +50,13 @@ test('a draft whose date has passed asks for a new date', async () => {
 test('a draft opens where the host left off', async () => {
   const { events } = await renderEvents({});
   draftStepStore.setRecord(events[0].id, 'guests');
-  await press('button', /^Summer cookout/);
+  await pressControl(/^Summer cookout/);
   expect(screen).toHavePathname(`/event/${events[0].id}/guests`);
 });
 
 test('a sent event opens its overview', async () => {
   await renderEvents({ isSent: true, guests: [{ name: 'Ann', reply: YES }, { name: 'Bo' }] });
-  await press('button', /^Summer cookout/);
+  await pressControl(/^Summer cookout/);
   expect(screen.getByRole('progressbar', { name: 'Replied: 1 of 2' })).toBeOnTheScreen();
 });
 
@@ -96,25 +92,25 @@ test('a first load that fails offers Retry', async () => {
 
 test('search ignores accents and opens the group that has the match', async () => {
   await renderEvents({ isSent: true }, { title: 'Zoë’s fête', isSent: true, startAt: getInstantInDays(-3) });
-  await press('button', 'Search events');
+  await pressControl('Search events');
   fireEvent.changeText(screen.getByLabelText('Search by title, occasion or place'), 'FETE');
   expect(screen.getByRole('radio', { name: 'Past 1' })).toBeChecked();
 });
 
 test('deleting a draft asks first, then removes it from the server', async () => {
   const { account } = await renderEvents({});
-  await press('button', 'More for Summer cookout');
-  await press('button', 'Delete');
+  await pressControl('More for Summer cookout');
+  await pressControl('Delete');
   expect(account.events.size).toBe(1);
-  await press('button', 'Delete draft');
+  await pressControl('Delete draft');
   await advanceTime(1000);
   expect(account.events.size).toBe(0);
 });
 
 test('deleting a sent event offers to tell the guests first', async () => {
   await renderEvents({ isSent: true, guests: [{ name: 'Ann' }] });
-  await press('button', 'More for Summer cookout');
-  await press('button', 'Delete');
-  await press('button', /^Tell your guests first/);
+  await pressControl('More for Summer cookout');
+  await pressControl('Delete');
+  await pressControl(/^Tell your guests first/);
   expect(screen).toHaveSearchParams(expect.objectContaining({ kind: 'cancellation' }));
 });

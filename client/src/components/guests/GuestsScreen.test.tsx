@@ -1,8 +1,9 @@
+import { fillFields, pressControl } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDraft, keepDraft } from '@/store/events';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
-import { fillFields, pressControl, renderGuestsScreen } from '@test/guests';
+import { renderGuestsScreen } from '@test/guests';
 import { advanceTime, renderApp } from '@test/renderApp';
 
 const ann = { name: 'Ann Lee', phone: '+12025550141' };

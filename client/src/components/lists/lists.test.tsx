@@ -1,8 +1,9 @@
+import { fillFields, pressControl } from '@test/interactions';
 import { act, screen } from '@testing-library/react-native';
 
 import { getContent } from '@/lib/sync/document';
 import { createList, getList, listStore } from '@/store/lists';
-import { fillFields, pressControl, renderGuestsScreen } from '@test/guests';
+import { renderGuestsScreen } from '@test/guests';
 import { renderApp } from '@test/renderApp';
 
 function createEntry(name) {

@@ -1,5 +1,6 @@
+import { pressControl, typeText } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderEditor, typeText, waitForSync } from '@test/editor';
+import { renderEditor, waitForSync } from '@test/editor';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
 import { renderApp } from '@test/renderApp';
 
@@ -9,14 +10,14 @@ describe('occasion picker', () => {
   it('opens the designs of an occasion found by keyword', async () => {
     const view = await renderApp('/occasions');
     typeText('Search occasions', 'bbq');
-    await pressButton('Backyard barbecue');
+    await pressControl('Backyard barbecue');
     expect(view.getPathname()).toBe('/occasions/barbecue');
   });
 
   it('offers every occasion again after a search without results', async () => {
     await renderApp('/occasions');
     typeText('Search occasions', 'zzz');
-    await pressButton('Show all occasions');
+    await pressControl('Show all occasions');
     expect(screen.getByRole('button', { name: 'Birthday' })).toBeOnTheScreen();
   });
 
@@ -30,7 +31,7 @@ describe('occasion picker', () => {
     seedEvent(account, { isSent: true, startAt: getInstantInDays(-3) });
     const view = await renderApp('/occasions');
     await waitForSync();
-    await pressButton(/^Start from a past event/);
+    await pressControl(/^Start from a past event/);
     expect(view.getPathname()).toBe('/reuse');
   });
 });
@@ -38,20 +39,20 @@ describe('occasion picker', () => {
 describe('design picker', () => {
   it('wraps from the first design to the last', async () => {
     await renderApp('/occasions/birthday');
-    await pressButton('Previous design');
+    await pressControl('Previous design');
     expect(screen.getByRole('status', { name: /design 3 of 3$/ })).toBeOnTheScreen();
   });
 
   it('opens the editor with the suggested title', async () => {
     await renderApp('/occasions/barbecue');
-    await pressButton('Use this design');
+    await pressControl('Use this design');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Backyard barbecue');
   });
 
   it('uploads nothing for an untouched draft', async () => {
     const { account } = await signInToFakeApi();
     await renderApp('/occasions/barbecue');
-    await pressButton('Use this design');
+    await pressControl('Use this design');
     await waitForSync();
     expect(account.events.size).toBe(0);
   });
@@ -59,10 +60,10 @@ describe('design picker', () => {
   it('changes the occasion of an event and keeps its details', async () => {
     const { getLocalFields, view, event } = await renderEditor();
     const fieldsBefore = getLocalFields();
-    await pressButton('Step 1: Design');
-    await pressButton('Change occasion');
-    await pressButton('Birthday');
-    await pressButton('Use this design');
+    await pressControl('Step 1: Design');
+    await pressControl('Change occasion');
+    await pressControl('Birthday');
+    await pressControl('Use this design');
     expect(view.getPathname()).toBe(`/event/${event.id}/edit`);
     expect(getLocalFields()).toEqual({
       ...fieldsBefore,

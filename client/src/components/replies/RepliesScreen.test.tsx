@@ -1,6 +1,6 @@
 import { device, setDevSettings } from '@test/device';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
-import { pressControl } from '@test/guests';
+import { pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createGuest } from '@test/sync';
 import { act, fireEvent, screen } from 'expo-router/testing-library';

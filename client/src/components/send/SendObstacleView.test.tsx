@@ -1,7 +1,7 @@
+import { pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
-import { pressControl } from '@test/guests';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { ANN, renderSend } from '@test/sendScreen';
 

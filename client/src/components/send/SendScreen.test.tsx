@@ -1,6 +1,6 @@
 import { openSend } from '@/hooks/navigation';
 import { device, setDevSettings } from '@test/device';
-import { fillFields, pressControl } from '@test/guests';
+import { fillFields, pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { ANN, BO, renderSend } from '@test/sendScreen';
 import { act, screen } from '@testing-library/react-native';

@@ -1,9 +1,9 @@
+import { pressControl, typeText } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createList, listStore } from '@/store/lists';
 import { expireSession, useSessionStore } from '@/store/session';
 import { device, setDevSettings } from '@test/device';
-import { pressButton, typeText } from '@test/editor';
 import { connectFakeApi, FakeError, signInToFakeApi } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
 
@@ -40,9 +40,9 @@ test('sign-out warns about unsynced edits, and declining keeps them', async () =
   await openSettings();
   createListOffline();
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   expect(screen.getByText(/Changes to 1 event or list are only on this device/)).toBeOnTheScreen();
-  await pressButton('Stay signed in');
+  await pressControl('Stay signed in');
 
   expect(listStore.listRecords()).toHaveLength(1);
 });
@@ -51,8 +51,8 @@ test('sign-out works offline', async () => {
   await openSettings();
   createListOffline();
 
-  await pressButton('Sign out');
-  await pressButton('Sign out anyway');
+  await pressControl('Sign out');
+  await pressControl('Sign out anyway');
 
   expect(useSessionStore.getState()).toEqual({ token: null, account: null });
 });
@@ -61,8 +61,8 @@ test('a deletion that fails keeps the host signed in', async () => {
   await openSettings();
   setDevSettings({ network: 'offline' });
 
-  await pressButton('Delete account');
-  await pressButton('Delete everything');
+  await pressControl('Delete account');
+  await pressControl('Delete everything');
 
   expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   expect(useSessionStore.getState().token).not.toBeNull();
@@ -72,7 +72,7 @@ test('Restore purchase unlocks the account when the store account owns the produ
   await openSettings();
   setDevSettings({ ownsUnlock: true });
 
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(await screen.findByText('No limits, for good')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('Restore purchase unlocks the account when the store account owns the produ
 test('Restore purchase says when there is nothing to restore', async () => {
   await openSettings();
 
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText(/No purchase to restore/)).toBeOnTheScreen();
 });
@@ -101,11 +101,11 @@ test('a wrong current password is shown and the new one is kept', async () => {
       throw new FakeError(403, { code: 'wrong_password', message: 'That isn’t your password.' });
     },
   };
-  await pressButton('Change password');
+  await pressControl('Change password');
 
   typeText('Current password', 'not the password');
   typeText('New password', 'paper lanterns');
-  await pressButton('Save password');
+  await pressControl('Save password');
 
   expect(screen.getByRole('alert')).toHaveTextContent('That isn’t your password.');
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('paper lanterns');

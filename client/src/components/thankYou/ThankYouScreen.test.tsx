@@ -1,7 +1,7 @@
+import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { device, setDevSettings } from '@test/device';
-import { pressButton, typeText } from '@test/editor';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
 
@@ -27,7 +27,7 @@ test('sending saves the message and opens the send queue', async () => {
   const { event, view } = await openComposer();
   typeText('Message', 'What a night');
 
-  await pressButton('Send to 2 guests');
+  await pressControl('Send to 2 guests');
 
   expect(event.thankYou.message).toBe('What a night');
   expect(view.getPathname()).toBe(`/event/${event.id}/send`);
@@ -36,7 +36,7 @@ test('sending saves the message and opens the send queue', async () => {
 test('an empty card is not sent', async () => {
   await openComposer();
 
-  await pressButton('Send to 2 guests');
+  await pressControl('Send to 2 guests');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Write a few words first');
 });
@@ -46,7 +46,7 @@ test('a save that fails offline keeps the message', async () => {
   typeText('Message', 'What a night');
   setDevSettings({ network: 'offline' });
 
-  await pressButton('Send to 2 guests');
+  await pressControl('Send to 2 guests');
 
   expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('What a night');
@@ -55,9 +55,9 @@ test('a save that fails offline keeps the message', async () => {
 test('Everyone adds the guests who did not come', async () => {
   await openComposer();
 
-  await pressButton(/^Send to,/);
+  await pressControl(/^Send to,/);
   fireEvent.press(screen.getByRole('radio', { name: 'Everyone 3' }));
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(screen.getByRole('button', { name: 'Send to 3 guests' })).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('Everyone adds the guests who did not come', async () => {
 test('on the free plan, Add photos opens Unlock', async () => {
   await openComposer({ isUnlocked: false });
 
-  await pressButton(/^Add photos/);
+  await pressControl(/^Add photos/);
 
   expect(screen.getByRole('heading', { name: 'Say it with photos' })).toBeOnTheScreen();
 });
@@ -75,10 +75,10 @@ test('a photo that is not uploaded blocks sending until it is removed', async ()
   device.systemUi.presentPhotoPicker.mockResolvedValueOnce([PHOTO]);
   jest.spyOn(device.services.photos, 'getPhotoFile').mockRejectedValue(new Error('The file does not exist.'));
 
-  await pressButton('Add photos');
+  await pressControl('Add photos');
   expect(screen.getByRole('button', { name: 'Send to 2 guests' })).toBeDisabled();
-  await pressButton('Remove photo 1');
-  await pressButton('Remove');
+  await pressControl('Remove photo 1');
+  await pressControl('Remove');
 
   expect(screen.getByRole('button', { name: 'Send to 2 guests' })).toBeEnabled();
 });

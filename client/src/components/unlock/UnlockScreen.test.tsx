@@ -1,8 +1,8 @@
 import { requestUnlock } from '@/hooks/unlock/requestUnlock';
 import type { UnlockReason } from '@/lib/unlockMessages';
 import { device, setDevSettings } from '@test/device';
-import { pressButton, typeText } from '@test/editor';
 import { connectFakeApi, FakeError, signInToFakeApi, TEST_PASSWORD } from '@test/fakeApi';
+import { pressControl, typeText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { act, screen } from '@testing-library/react-native';
 
@@ -33,8 +33,8 @@ test('a purchase resolves the request to unlocked', async () => {
   await signInToFakeApi();
   const onResult = await openUnlock();
 
-  await pressButton(BUY_LABEL);
-  await pressButton('Continue');
+  await pressControl(BUY_LABEL);
+  await pressControl('Continue');
 
   expect(onResult).toHaveBeenCalledWith('unlocked');
 });
@@ -46,7 +46,7 @@ test.each([
   await signInToFakeApi();
   const onResult = await openUnlock({ kind: 'guests', guestCount: 5, canChoose: true });
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(onResult).toHaveBeenCalledWith(expectedResult);
 });
@@ -61,7 +61,7 @@ test.each([
   await openUnlock();
   setDevSettings({ billing });
 
-  await pressButton(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(account.user.unlocked).toBe(false);
@@ -73,7 +73,7 @@ test('the price loads on a retry after the store was unavailable', async () => {
   await openUnlock();
   setDevSettings({ billing: 'purchased' });
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
 });
@@ -82,10 +82,10 @@ test('a signed-out host signs in and the purchase continues', async () => {
   const { account } = connectFakeApi();
   await openUnlock();
 
-  await pressButton(BUY_LABEL);
+  await pressControl(BUY_LABEL);
   typeText('Email', account.user.email);
   typeText('Password', TEST_PASSWORD);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByRole('heading', { name: 'Everything’s unlocked' })).toBeOnTheScreen();
 });
@@ -100,11 +100,11 @@ test('the store transaction is finished only after the server accepts the receip
   };
   const finishPurchase = jest.spyOn(device.services.billing, 'finishPurchase');
   await openUnlock();
-  await pressButton(BUY_LABEL);
+  await pressControl(BUY_LABEL);
   expect(finishPurchase).not.toHaveBeenCalled();
 
   api.routes['/purchase/verify'] = acceptingRoute;
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(finishPurchase).toHaveBeenCalledTimes(1);
 });
@@ -113,8 +113,8 @@ test('a pending purchase unlocks once the store has completed it', async () => {
   const { account } = await signInToFakeApi();
   setDevSettings({ billing: 'pending' });
   await openUnlock();
-  await pressButton(BUY_LABEL);
-  await pressButton('Close');
+  await pressControl(BUY_LABEL);
+  await pressControl('Close');
 
   setDevSettings({ ownsUnlock: true });
   await reconnect();
@@ -126,7 +126,7 @@ test('a purchase that could not reach the server is verified on reconnect', asyn
   const { account } = await signInToFakeApi();
   await openUnlock();
   setDevSettings({ network: 'offline' });
-  await pressButton(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   await reconnect();
 

@@ -1,5 +1,5 @@
-import { pressButton } from '@test/editor';
 import { signInToFakeApi } from '@test/fakeApi';
+import { pressControl } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 test('a fresh install opens on Welcome', async () => {
@@ -19,9 +19,9 @@ test('a signed-in host opens on Events', async () => {
 test('Browse designs opens the occasion picker with Events beneath it', async () => {
   const view = await renderApp();
 
-  await pressButton('Browse designs');
+  await pressControl('Browse designs');
   expect(view.getPathname()).toBe('/occasions');
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(view.getPathname()).toBe('/events');
 });

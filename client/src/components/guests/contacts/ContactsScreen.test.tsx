@@ -1,7 +1,8 @@
+import { fillFields, pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 
 import { device, setDevSettings } from '@test/device';
-import { fillFields, pressControl, renderGuestsScreen } from '@test/guests';
+import { renderGuestsScreen } from '@test/guests';
 
 async function openContacts(settings, guests = []) {
   setDevSettings({ contactsPermission: 'granted', contactCount: 12, ...settings });

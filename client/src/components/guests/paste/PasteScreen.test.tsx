@@ -1,7 +1,8 @@
+import { fillFields, pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 
 import { getDeviceServices } from '@/device/services';
-import { fillFields, pressControl, renderGuestsScreen } from '@test/guests';
+import { renderGuestsScreen } from '@test/guests';
 
 async function reviewText(text) {
   const view = await renderGuestsScreen();
