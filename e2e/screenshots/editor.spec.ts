@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { createEvent, createHost, createSentEvent, getData, moveEventToPast, submitReply } from '../support/api';
-import { type DeviceSize, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
 import {
+  createEvent,
+  createHost,
+  createSentEvent,
   deleteEvent,
   fetchEvent,
-  getField,
-  getSaveStatus,
-  openEditor,
-  pickValue,
-  pressButton,
-} from '../support/editor';
+  getData,
+  moveEventToPast,
+  submitReply,
+} from '../support/api';
+import { type DeviceSize, pressButton, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
+import { getField, getSaveStatus, openEditor, pickValue } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 
 const ALL_SIZES: DeviceSize[] = ['phone', 'small', 'tablet', 'flatFold', 'halfFold'];
@@ -86,7 +87,7 @@ test('invalid input', async ({ openDevice }) => {
 test('reused draft', async ({ openDevice }) => {
   const host = await createHost();
   const original = await createSentEvent(host, [{ name: 'Ann Whitaker' }]);
-  await moveEventToPast(original.id);
+  await moveEventToPast(host, original.id);
   const id = randomUUID();
   await getData(host.api.POST('/events/{eventId}/reuse', { params: { path: { eventId: original.id } }, body: { id } }));
   const page = await openDevice({ host, path: `/event/${id}/edit`, contextOptions });

@@ -40,8 +40,8 @@ async function createBusyHost() {
   await createSentEvent(host, GUESTS, { ...DIWALI, title: 'Diwali at the Mehtas’', startAt: getInstantInDays(120) });
   await createEvent(host, { ...BIRTHDAY, title: LONG_TITLE, startAt: null });
   await addGuests(host, await createEvent(host, { ...DIWALI, title: 'Lantern supper' }), GUESTS);
-  await moveEventToPast((await createAnsweredEvent(host, { title: 'Solstice cookout' })).id, 5);
-  await moveEventToPast((await createAnsweredEvent(host, { ...BIRTHDAY, title: LONG_TITLE })).id, 400);
+  await moveEventToPast(host, (await createAnsweredEvent(host, { title: 'Solstice cookout' })).id, 5);
+  await moveEventToPast(host, (await createAnsweredEvent(host, { ...BIRTHDAY, title: LONG_TITLE })).id, 400);
   return host;
 }
 

@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-import { getInstantInDays, moveEventToPast, submitReply } from '../support/api';
+import { editEvent, getInstantInDays, moveEventToPast, submitReply } from '../support/api';
 import { DEVICE_SIZES, saveScreenshot } from '../support/device';
 import { test } from '../support/fixtures';
 import {
   chooseAnswer,
   claimDishForSecondGuest,
   createInvitation,
-  editEvent,
   replyYesForOthers,
   sendGroupText,
   sendReply,
@@ -105,7 +104,7 @@ test('updated, in another zone, with long text', async ({ openGuestLink }) => {
     hostName: 'Lakshmi Venkataraman and Chukwuemeka Okonkwo',
     message: 'Doors open at six.\n\nWear something bright, and come hungry: there will be far too much food.',
   });
-  await editEvent(invitation, {
+  await editEvent(invitation.host, invitation.id, {
     place: 'The community hall behind the old library\n1200 Northwest Massachusetts Avenue, second floor',
     endAt: getInstantInDays(14),
   });
@@ -151,8 +150,8 @@ test('group text', async ({ openGuestLink }) => {
 });
 
 test('ended and no longer available', async ({ openGuestLink }) => {
-  const { id, url } = await createInvitation();
-  await moveEventToPast(id);
+  const { host, id, url } = await createInvitation();
+  await moveEventToPast(host, id);
   await savePages(await openGuestLink(url, STILL), 'ended', ['tablet']);
   await savePages(await openGuestLink(`${url}x`), 'gone', ['tablet']);
 });
@@ -164,7 +163,7 @@ for (const [photoCount, fields] of [
 ] as const) {
   test(`thank-you card with ${photoCount} photos`, async ({ openGuestLink }) => {
     const invitation = await createInvitation(fields);
-    await moveEventToPast(invitation.id);
+    await moveEventToPast(invitation.host, invitation.id);
     await sendThankYou(invitation, THANK_YOU_MESSAGE, photoCount);
     const page = await openGuestLink(invitation.url, STILL);
     await savePages(page, `thank-you-${photoCount}`, ['small', 'tablet']);

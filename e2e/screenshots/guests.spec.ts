@@ -1,17 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { addGuests, createEvent, createHost, createSentEvent, getData, moveEventToPast } from '../support/api';
-import { answerSystemDialog, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
+import { answerSystemDialog, getButton, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
 import { test } from '../support/fixtures';
-import {
-  addPersonByHand,
-  createList,
-  getButton,
-  getPersonRow,
-  pasteText,
-  removePerson,
-  submitSheet,
-} from '../support/guests';
+import { addPersonByHand, createList, getPersonRow, pasteText, removePerson, submitSheet } from '../support/guests';
 
 const GUESTS = [
   {
@@ -98,7 +90,7 @@ test('guests: long names and search', async ({ openDevice }) => {
 test('guests: notes from a reused event', async ({ openDevice }) => {
   const host = await createHost({ isUnlocked: true });
   const event = await createSentEvent(host, GUESTS);
-  await moveEventToPast(event.id);
+  await moveEventToPast(host, event.id);
   const id = randomUUID();
   await getData(host.api.POST('/events/{eventId}/reuse', { params: { path: { eventId: event.id } }, body: { id } }));
   const page = await openDevice({ host, path: `/event/${id}/guests` });

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { fillCredentials } from '../support/account';
 import { createEmailAddress, createHost, moveEventToPast, submitReply } from '../support/api';
-import { answerComposer, answerSystemDialog, getClipboardText, saveScreenshot } from '../support/device';
-import { getField, pressButton } from '../support/editor';
+import { answerComposer, answerSystemDialog, getClipboardText, pressButton, saveScreenshot } from '../support/device';
+import { getField } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { chooseAnswer, sendReply, submitField } from '../support/guestPage';
 import { pasteText, submitSheet } from '../support/guests';
@@ -71,7 +71,8 @@ test('a child’s party for 40 families', async ({ openDevice }) => {
 });
 
 test('a monthly game night', async ({ openDevice }) => {
-  const page = await openDevice({ host: await createHost({ isUnlocked: true }), contextOptions });
+  const host = await createHost({ isUnlocked: true });
+  const page = await openDevice({ host, contextOptions });
   await startDraft(page, 'Game night', 'Catan night');
   await openGuestsStep(page);
   await pasteText(page, GUEST_LINES.slice(0, 4).join('\n'));
@@ -86,7 +87,7 @@ test('a monthly game night', async ({ openDevice }) => {
   await pressButton(page, 'Done');
   await saveScreenshot(page, 'game-2-events');
 
-  await moveEventToPast(eventId, 20);
+  await moveEventToPast(host, eventId, 20);
   await page.reload();
   await page.getByRole('radio', { name: 'Past 1' }).waitFor();
   await saveScreenshot(page, 'game-3-next-month');
@@ -104,7 +105,8 @@ test('a monthly game night', async ({ openDevice }) => {
 });
 
 test('a potluck by group link', async ({ openDevice, openGuestLink }) => {
-  const page = await openDevice({ host: await createHost({ isUnlocked: true }), contextOptions });
+  const host = await createHost({ isUnlocked: true });
+  const page = await openDevice({ host, contextOptions });
   await startDraft(page, 'Dinner party', 'Block potluck');
   await page.getByRole('switch', { name: /^Potluck/ }).click();
   await saveScreenshot(page, 'potluck-01-toggle');

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createHost, moveEventToPast, submitReply } from '../support/api';
-import { type DeviceOptions, saveScreenshot } from '../support/device';
-import { pressButton } from '../support/editor';
+import { type DeviceOptions, type OpenDevice, pressButton, saveScreenshot } from '../support/device';
 import { test } from '../support/fixtures';
 import { createInvitation } from '../support/guestPage';
-import { createList, type OpenDevice, pasteText } from '../support/guests';
+import { createList, pasteText } from '../support/guests';
 
 const LONG_TITLE = 'Clara and Maximiliana’s enormous joint thirtieth birthday';
 const NAMES = ['Maximiliana Featherstonehaugh-Oyelaran', 'Bo Lindqvist', 'Rosa Ruiz', 'Dev Kapoor'];
@@ -82,7 +81,7 @@ test('a sent event', async ({ openDevice }) => {
 
 test('a past event', async ({ openDevice }) => {
   const { host, id } = await createAnsweredInvitation();
-  await moveEventToPast(id);
+  await moveEventToPast(host, id);
   const page = await openWithLargeText(openDevice, { host, path: '/events' });
   await page.getByRole('button', { name: /^Say thanks/ }).waitFor();
   await saveScrolledScreenshots(page, 'past');

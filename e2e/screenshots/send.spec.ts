@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { addGuests, createEvent, createHost, createSentEvent, markGuestsSent, moveEventToPast } from '../support/api';
-import { answerComposer, type DeviceOptions, saveScreenshot, saveScreenshots, setDevSettings } from '../support/device';
-import { pressButton } from '../support/editor';
+import {
+  answerComposer,
+  type DeviceOptions,
+  pressButton,
+  saveScreenshot,
+  saveScreenshots,
+  setDevSettings,
+} from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { addPersonByHand } from '../support/guests';
 
@@ -133,7 +139,7 @@ test('free event already sent', async ({ openDevice }) => {
 test('ended event', async ({ openDevice }) => {
   const host = await createHost();
   const event = await createSentEvent(host, GUESTS.slice(0, 1));
-  await moveEventToPast(event.id);
+  await moveEventToPast(host, event.id);
   const page = await openDevice({ host, path: `/event/${event.id}/send` });
   await expect(page.getByRole('heading', { name: 'This event has ended' })).toBeVisible();
   await saveScreenshot(page, 'send-ended');

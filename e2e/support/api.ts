@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { components, paths } from '../../client/src/api/schema';
-import type { EventFields, Guest } from '../../client/src/api/types';
+import type { EventDetail, EventFields, Guest } from '../../client/src/api/types';
 import { getApiUrl } from './addresses';
-import { queryScratchDatabase } from './database';
 
 export interface Host {
   id: string;
@@ -82,10 +81,25 @@ export async function createEvent(host: Host, fields: Partial<EventFields> = {})
   return eventId;
 }
 
+export function fetchEvent(host: Host, eventId: string): Promise<EventDetail> {
+  return getData(host.api.GET('/events/{eventId}', { params: { path: { eventId } } }));
+}
+
+export async function deleteEvent(host: Host, eventId: string): Promise<void> {
+  const { revision: baseRevision } = await fetchEvent(host, eventId);
+  await getData(host.api.DELETE('/events/{eventId}', { params: { path: { eventId }, query: { baseRevision } } }));
+}
+
+export async function editEvent(host: Host, eventId: string, changes: Partial<EventFields>): Promise<void> {
+  const event = await fetchEvent(host, eventId);
+  const body = { ...event, ...changes, baseRevision: event.revision };
+  await getData(host.api.PUT('/events/{eventId}', { params: { path: { eventId } }, body }));
+}
+
 /** A guest with neither phone nor email gets a fictional number. */
 export async function addGuests(host: Host, eventId: string, inputs: GuestInput[]): Promise<Guest[]> {
   const params = { path: { eventId } };
-  const event = await getData(host.api.GET('/events/{eventId}', { params }));
+  const event = await fetchEvent(host, eventId);
   const guests = inputs.map((input, index): Guest => {
     const phone = input.email ? null : createPhoneNumber(event.guests.length + index);
     return { id: randomUUID(), phone, email: null, note: '', source: 'manual', ...input };
@@ -145,9 +159,6 @@ export async function submitReply(
 }
 
 /** Moves a sent event's start into the past. Call it after the replies, which an ended event refuses. */
-export async function moveEventToPast(eventId: string, dayCount = 3): Promise<void> {
-  await queryScratchDatabase('UPDATE events SET start_at = $1, end_at = NULL, revision = revision + 1 WHERE id = $2', [
-    getInstantInDays(-dayCount),
-    eventId,
-  ]);
+export function moveEventToPast(host: Host, eventId: string, dayCount = 3): Promise<void> {
+  return editEvent(host, eventId, { startAt: getInstantInDays(-dayCount), endAt: null });
 }

@@ -19,6 +19,8 @@ export const DEVICE_SIZES = {
 
 export type DeviceSize = keyof typeof DEVICE_SIZES;
 
+export type OpenDevice = (options?: DeviceOptions) => Promise<Page>;
+
 export interface DeviceOptions {
   /** The route to open. */
   path?: string;
@@ -116,4 +118,12 @@ export async function saveScreenshots(page: Page, name: string, sizes: DeviceSiz
     await saveScreenshot(page, `${name}-${size}`);
   }
   await setDeviceSize(page, sizes[0]);
+}
+
+export function getButton(page: Page | Locator, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click();
 }

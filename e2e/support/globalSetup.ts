@@ -9,12 +9,25 @@ import path from 'node:path';
 import sirv from 'sirv';
 import waitOn from 'wait-on';
 
-import { createScratchDatabase, dropScratchDatabase } from './database';
 import { REPOSITORY_DIRECTORY } from './paths';
 
 const SERVER_START_TIMEOUT_MS = 120_000;
 
 type Teardown = () => Promise<void>;
+
+/** A database beside the one in DATABASE_URL. The server's dev entry creates and migrates it. */
+function getScratchDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost/festoon');
+  url.pathname = `festoon_e2e_${process.env.E2E_RUN_ID}`;
+  return url.href;
+}
+
+function dropDatabase(databaseUrl: string): void {
+  execFileSync('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev.drop_database'], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+}
 
 /** Exports the dev entry for the web and serves it as a single-page app. */
 async function serveAppExport(runDirectory: string, teardowns: Teardown[]): Promise<string> {
@@ -72,8 +85,8 @@ export default async function setUpRun(config: FullConfig): Promise<Teardown> {
   };
 
   try {
-    const databaseUrl = await createScratchDatabase();
-    teardowns.push(dropScratchDatabase);
+    const databaseUrl = getScratchDatabaseUrl();
+    teardowns.push(async () => dropDatabase(databaseUrl));
     process.env.E2E_API_URL = await startApiServer(databaseUrl, runDirectory, teardowns);
     process.env.E2E_APP_URL ??= await serveAppExport(runDirectory, teardowns);
   } catch (error) {

@@ -6,7 +6,16 @@ import path from 'node:path';
 import type { components } from '../../client/src/api/schema';
 import type { EventFields } from '../../client/src/api/types';
 import { getApiUrl } from './addresses';
-import { createHost, createSentEvent, getData, type GuestInput, type Host, type SentEvent, submitReply } from './api';
+import {
+  createHost,
+  createSentEvent,
+  fetchEvent,
+  getData,
+  type GuestInput,
+  type Host,
+  type SentEvent,
+  submitReply,
+} from './api';
 import { REPOSITORY_DIRECTORY } from './paths';
 
 export interface Invitation extends SentEvent {
@@ -57,16 +66,9 @@ export function getReplies({ host, id }: Invitation): Promise<components['schema
   return getData(host.api.GET('/events/{eventId}/replies', { params: { path: { eventId: id } } }));
 }
 
-export async function editEvent({ host, id }: Invitation, changes: Partial<EventFields>): Promise<void> {
-  const params = { path: { eventId: id } };
-  const event = await getData(host.api.GET('/events/{eventId}', { params }));
-  const body = { ...event, ...changes, baseRevision: event.revision };
-  await getData(host.api.PUT('/events/{eventId}', { params, body }));
-}
-
 export async function removeGuest({ host, id }: Invitation, guestId: string): Promise<void> {
   const params = { path: { eventId: id } };
-  const { guestsRevision } = await getData(host.api.GET('/events/{eventId}', { params }));
+  const { guestsRevision } = await fetchEvent(host, id);
   const body = { baseRevision: guestsRevision, guests: [], deletedGuestIds: [guestId] };
   await getData(host.api.POST('/events/{eventId}/guests', { params, body }));
 }

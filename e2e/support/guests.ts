@@ -2,19 +2,13 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { GuestList } from '../../client/src/api/types';
-import { getData, type Host } from './api';
-import type { DeviceOptions } from './device';
-
-export type OpenDevice = (options?: DeviceOptions) => Promise<Page>;
+import { fetchEvent, getData, type Host } from './api';
+import { getButton } from './device';
 
 interface PersonInput {
   name: string;
   phone?: string;
   email?: string;
-}
-
-export function getButton(page: Page | Locator, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** A row of the Guests screen or the list editor. */
@@ -67,6 +61,6 @@ export async function getServerLists(host: Host): Promise<GuestList[]> {
 }
 
 export async function getServerGuestNames(host: Host, eventId: string): Promise<string[]> {
-  const { guests } = await getData(host.api.GET('/events/{eventId}', { params: { path: { eventId } } }));
+  const { guests } = await fetchEvent(host, eventId);
   return guests.map(({ name }) => name).sort();
 }

@@ -26,7 +26,7 @@ export async function createPastEvent(host: Host): Promise<SentEvent> {
   await submitReply(ann.url);
   await submitReply(bo.url);
   await submitReply(dev.url, { status: 'no' });
-  await moveEventToPast(event.id);
+  await moveEventToPast(host, event.id);
   return event;
 }
 

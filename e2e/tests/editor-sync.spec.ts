@@ -1,6 +1,6 @@
-import { createHost, createSentEvent } from '../support/api';
-import { setDevSettings } from '../support/device';
-import { deleteEvent, fetchEvent, getField, getSaveStatus, openEditor, pressButton } from '../support/editor';
+import { createHost, createSentEvent, deleteEvent, fetchEvent } from '../support/api';
+import { pressButton, setDevSettings } from '../support/device';
+import { getField, getSaveStatus, openEditor } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 
 test('a reload in the middle of a sentence loses nothing', async ({ openDevice }) => {

@@ -1,5 +1,6 @@
+import { fetchEvent } from '../support/api';
 import { answerDateTimePicker, answerSystemDialog, setDeviceSize } from '../support/device';
-import { fetchEvent, getField, getSaveStatus, openEditor, pickValue } from '../support/editor';
+import { getField, getSaveStatus, openEditor, pickValue } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 
 /** A fixed year would make these dates past one day, so the device's clock is fixed instead. */

@@ -22,7 +22,7 @@ async function createPastEvent(host: Host): Promise<SentEvent> {
     dishes: [dish],
   });
   await submitReply(event.guests[0].url, { partySize: 2, claims: [{ dishId: dish.id, quantity: 1 }] });
-  await moveEventToPast(event.id, 20);
+  await moveEventToPast(host, event.id, 20);
   return event;
 }
 

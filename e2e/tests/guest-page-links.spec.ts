@@ -114,7 +114,7 @@ test.describe('group text', () => {
   test('the number leads to the thank-you card after the event', async ({ openGuestLink }) => {
     const invitation = await createInvitation();
     const url = await sendGroupText(invitation);
-    await moveEventToPast(invitation.id);
+    await moveEventToPast(invitation.host, invitation.id);
     await sendThankYou(invitation, 'What a night!', 0);
     const page = await openGuestLink(url);
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { submitReply } from '../support/api';
+import { editEvent, submitReply } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
   chooseAnswer,
   claimDishForSecondGuest,
   createInvitation,
-  editEvent,
   getReplies,
   removeGuest,
   sendReply,
@@ -144,7 +143,7 @@ test('a dish that the host removed meanwhile leaves the form', async ({ openGues
   const page = await openGuestLink(invitation.url);
   await chooseAnswer(page, 'Yes');
   await page.getByRole('checkbox', { name: 'Lemonade' }).check();
-  await editEvent(invitation, { dishes: [] });
+  await editEvent(invitation.host, invitation.id, { dishes: [] });
 
   await sendReply(page);
 

@@ -26,7 +26,7 @@ function getHorizontalOverflow(page: Page) {
 
 async function createThankYouUrl(photoCount: number) {
   const invitation = await createInvitation();
-  await moveEventToPast(invitation.id);
+  await moveEventToPast(invitation.host, invitation.id);
   await sendThankYou(invitation, 'You made our night.', photoCount);
   return invitation.url;
 }
@@ -48,8 +48,8 @@ const URL_FACTORY_BY_STATE = {
   'group link': async () => (await createInvitation()).groupUrl!,
   'group text': async () => sendGroupText(await createInvitation()),
   ended: async () => {
-    const { id, url } = await createInvitation();
-    await moveEventToPast(id);
+    const { host, id, url } = await createInvitation();
+    await moveEventToPast(host, id);
     return url;
   },
   'thank-you': () => createThankYouUrl(3),

@@ -1,13 +1,11 @@
 import { addGuests, createEvent, createHost, createSentEvent } from '../support/api';
-import { answerSystemDialog, setDevSettings } from '../support/device';
+import { answerSystemDialog, getButton, type OpenDevice, setDevSettings } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
   addPersonByHand,
   createList,
-  getButton,
   getPersonRow,
   getServerGuestNames,
-  type OpenDevice,
   pasteText,
   removePerson,
   submitSheet,

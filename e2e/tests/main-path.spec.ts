@@ -1,7 +1,7 @@
 import { fillCredentials } from '../support/account';
 import { createEmailAddress } from '../support/api';
-import { answerComposer } from '../support/device';
-import { getField, pressButton } from '../support/editor';
+import { answerComposer, pressButton } from '../support/device';
+import { getField } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { chooseAnswer, sendReply } from '../support/guestPage';
 import { addPersonByHand } from '../support/guests';

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { type Occasion, occasions } from '../../scenes/src/catalog';
-import { getField, pressButton } from '../support/editor';
+import { pressButton } from '../support/device';
+import { getField } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 
 const SWIPE_DISTANCE = 160;

@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { addGuests, createEvent, createHost, type Host } from '../support/api';
-import { setDevSettings } from '../support/device';
+import { getButton, type OpenDevice, setDevSettings } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
   addPersonByHand,
   createList,
-  getButton,
   getPersonRow,
   getServerGuestNames,
   getServerLists,
-  type OpenDevice,
   removePerson,
   submitSheet,
 } from '../support/guests';

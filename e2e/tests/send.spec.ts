@@ -1,18 +1,23 @@
-import type { Page } from '@playwright/test';
-
 import type { EventFields } from '../../client/src/api/types';
 import { addGuests, createEvent, createHost, createSentEvent, getData } from '../support/api';
-import { answerComposer, type DeviceOptions, getClipboardText, setDevSettings } from '../support/device';
-import { pressButton } from '../support/editor';
+import {
+  answerComposer,
+  type DeviceOptions,
+  getButton,
+  getClipboardText,
+  type OpenDevice,
+  pressButton,
+  setDevSettings,
+} from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { chooseAnswer, sendReply, submitField } from '../support/guestPage';
-import { getButton, submitSheet } from '../support/guests';
+import { submitSheet } from '../support/guests';
 
 const ANN = { name: 'Ann Lee', phone: '+12025550114' };
 const BO = { name: 'Bo Lind', phone: '+12025550127' };
 
 async function openSendScreen(
-  openDevice: (options: DeviceOptions) => Promise<Page>,
+  openDevice: OpenDevice,
   settings: DeviceOptions['settings'] = {},
   fields: Partial<EventFields> = {},
 ) {
