@@ -53,8 +53,10 @@ test('a new host’s first event', async ({ openDevice }) => {
   await pasteText(page, `${NAMES.map((name, index) => `${name}, 202 555 010${index}`).join('\n')}\nOmar, 202-555-01`);
   await saveScrolledScreenshots(page, 'paste');
   await pressButton(page, 'Add 4 guests');
+  await pressButton(page, 'Add those who are ready');
+  await page.getByRole('heading', { name: 'Room for everyone' }).waitFor();
   await saveScrolledScreenshots(page, 'unlock');
-  await pressButton(page, /^Unlock All/);
+  await pressButton(page, /^Unlock All for/);
   await saveScrolledScreenshots(page, 'sign-in');
 });
 

@@ -72,14 +72,22 @@ export const shadows = {
   high: '0 16px 36px rgba(0, 0, 0, 0.45)',
 } as const;
 
+function parseChannels(hexColor: string): number[] {
+  return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
+}
+
+/** True when the mean channel of a `#RRGGBB` colour is above mid-grey. */
+export function isLightColor(hexColor: string): boolean {
+  return parseChannels(hexColor).reduce((sum, channel) => sum + channel) / 3 > 128;
+}
+
 /** Interpolates between two `#RRGGBB` colours. `ratio` is clamped to [0, 1]. */
 export function mixColors(startColor: string, endColor: string, ratio: number): string {
   const endWeight = Math.min(1, Math.max(0, ratio));
-  const channels = [1, 3, 5].map((offset) => {
-    const start = parseInt(startColor.slice(offset, offset + 2), 16);
-    const end = parseInt(endColor.slice(offset, offset + 2), 16);
-    return Math.round(start + (end - start) * endWeight);
-  });
+  const endChannels = parseChannels(endColor);
+  const channels = parseChannels(startColor).map((start, index) =>
+    Math.round(start + ((endChannels[index] ?? start) - start) * endWeight),
+  );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { opacities, radii, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 
 interface DeckControlsProps {
   designName: string;
@@ -42,7 +43,7 @@ export function DeckControls({
         aria-label={`${designName}, design ${activeIndex + 1} of ${designCount}`}
         style={styles.status}
       >
-        <Text variant="title" align="center" numberOfLines={1}>
+        <Text variant="title" align="center" numberOfLines={2} maxFontSizeMultiplier={fontScaleCaps.compact}>
           {designName}
         </Text>
         <View style={styles.dots}>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { limits } from '@/constants/limits';
 import { spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import { describePurchaseProblem, usePurchase } from '@/hooks/unlock/usePurchase';
 import { useStorePrice } from '@/hooks/unlock/useUnlockScreen';
 
@@ -40,7 +41,7 @@ export function PurchaseControls({ onChooseGuests }: { onChooseGuests?: () => vo
       {problem ? (
         <Notice {...problem} icon={problem.tone === 'waiting' ? Clock : undefined} />
       ) : (
-        <Text variant="smallMedium" align="center">
+        <Text variant="smallMedium" align="center" maxFontSizeMultiplier={fontScaleCaps.compact}>
           One purchase. No subscription.
         </Text>
       )}

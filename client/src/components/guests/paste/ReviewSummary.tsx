@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { fontScaleCaps } from '@/constants/typography';
 import type { PasteReview } from '@/lib/guestImport/reviewPaste';
 
 export function ReviewSummary({ review }: { review: PasteReview }): ReactElement {
@@ -37,7 +38,9 @@ function CountTile({ count, label, icon, color }: CountTileProps): ReactElement 
       </Text>
       <View style={styles.label}>
         <Icon icon={icon} size={sizes.iconSmall} color={color} />
-        <Text variant="small">{label}</Text>
+        <Text variant="small" maxFontSizeMultiplier={fontScaleCaps.compact}>
+          {label}
+        </Text>
       </View>
     </View>
   );
