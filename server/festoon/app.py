@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,8 @@ def create_app(settings: Settings, receipt_verifier: ReceiptVerifier) -> FastAPI
 
     @asynccontextmanager
     async def run_worker(_app: FastAPI) -> AsyncIterator[None]:
+        # A full collection would otherwise scan every imported object, and stall all requests.
+        gc.freeze()
         async with context.change_listener.run_in_background():
             with run_scheduled_jobs(context.session_factory, settings):
                 yield

@@ -2,7 +2,8 @@ from sqlalchemy import ColumnElement, func, or_, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from festoon.db.models import Event, Guest, Reply, ThankYou
+from festoon.db.lookups import REPLY_OF_GUEST
+from festoon.db.models import Event, Guest, ThankYou
 from festoon.enums import ReplyStatus
 from festoon.errors import GoneError
 from festoon.schemas.events import EventDetail, EventSummary
@@ -12,22 +13,22 @@ from festoon.services.guests import load_guests
 
 ATTENDEE_NAME_COUNT = 4
 
-IS_YES = Reply.status == ReplyStatus.YES
+IS_YES = REPLY_OF_GUEST.status == ReplyStatus.YES
 WAS_REACHED = or_(
-    Guest.sent_at.is_not(None), Guest.opened_at.is_not(None), Reply.status.is_not(None)
+    Guest.sent_at.is_not(None), Guest.opened_at.is_not(None), REPLY_OF_GUEST.status.is_not(None)
 )
 ATTENDEE_NAMES = func.array_agg(aggregate_order_by(Guest.name, Guest.position)).filter(IS_YES)
 GUEST_TOTALS = (
     select(
         func.count().label("guest_count"),
         func.count().filter(WAS_REACHED).label("sent_count"),
-        func.count(Reply.status).label("replied_count"),
+        func.count(REPLY_OF_GUEST.status).label("replied_count"),
         func.count().filter(IS_YES).label("yes_count"),
-        func.coalesce(func.sum(Reply.party_size).filter(IS_YES), 0).label("headcount"),
+        func.coalesce(func.sum(REPLY_OF_GUEST.party_size).filter(IS_YES), 0).label("headcount"),
         ATTENDEE_NAMES[1:ATTENDEE_NAME_COUNT].label("attendee_names"),
     )
     .select_from(Guest)
-    .outerjoin(Reply)
+    .outerjoin(REPLY_OF_GUEST, true())
     .where(Guest.event_id == Event.id)
     .lateral()
 )

@@ -1,8 +1,9 @@
-from sqlalchemy import and_, insert, or_, select
+from sqlalchemy import insert, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.clock import get_current_time
 from festoon.config import Settings
+from festoon.db.lookups import PERSONAL_TOKEN_OF_GUEST
 from festoon.db.models import Event, Guest, GuestToken, User
 from festoon.enums import GuestTokenKind
 from festoon.errors import ConflictError, PlanLimitError
@@ -12,12 +13,6 @@ from festoon.services.event_summaries import load_event_summary
 from festoon.services.events import check_event_complete, raise_event_revision
 from festoon.services.plan import check_guest_count
 from festoon.services.tokens import build_guest_url, create_link_token
-
-IS_PERSONAL_TOKEN = and_(
-    GuestToken.event_id == Guest.event_id,
-    GuestToken.guest_id == Guest.id,
-    GuestToken.kind == GuestTokenKind.PERSONAL,
-)
 
 
 async def issue_links(
@@ -70,8 +65,8 @@ async def issue_guest_links(
     session: AsyncSession, settings: Settings, user: User, event: Event
 ) -> list[GuestLink]:
     rows = await session.execute(
-        select(Guest.id, GuestToken.token)
-        .outerjoin(GuestToken, IS_PERSONAL_TOKEN)
+        select(Guest.id, PERSONAL_TOKEN_OF_GUEST.token)
+        .outerjoin_from(Guest, PERSONAL_TOKEN_OF_GUEST, true())
         .where(Guest.event_id == event.id)
         .order_by(Guest.position)
     )

@@ -5,18 +5,18 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import exists, func, or_, select, update
+from sqlalchemy import exists, func, or_, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.clock import get_current_time
 from festoon.config import Settings
 from festoon.db.engine import SessionFactory
-from festoon.db.models import Event, Guest, GuestToken, ReminderOptOut, Reply
+from festoon.db.lookups import PERSONAL_TOKEN_OF_GUEST
+from festoon.db.models import Event, Guest, ReminderOptOut, Reply
 from festoon.enums import SentKind, SentVia
 from festoon.schemas.sending import SentRecordRequest
 from festoon.services.guest_page.schedule import format_schedule
-from festoon.services.links import IS_PERSONAL_TOKEN
 from festoon.services.mail import Mail, MailDeliveryError, create_mail, send_mail
 from festoon.services.sent_records import add_sent_record
 from festoon.services.signed_tokens import sign_token
@@ -28,9 +28,9 @@ REFUSED_RECIPIENT_RETRY_DELAY = timedelta(hours=12)
 
 EMAIL_HASH = func.encode(func.sha256(func.convert_to(func.lower(Guest.email), "UTF8")), "hex")
 SELECT_DUE_GUEST = (
-    select(Guest, Event, GuestToken.token, EMAIL_HASH)
+    select(Guest, Event, PERSONAL_TOKEN_OF_GUEST.token, EMAIL_HASH)
     .join(Event, Event.id == Guest.event_id)
-    .join(GuestToken, IS_PERSONAL_TOKEN)
+    .join(PERSONAL_TOKEN_OF_GUEST, true())
     .where(
         Event.email_reminders_enabled,
         Event.links_issued_at.is_not(None),

@@ -3,9 +3,10 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from festoon.db.lookups import REPLY_OF_GUEST
 from festoon.db.models import DishClaim, Event, Guest, Reply
 from festoon.enums import GuestSource, GuestStatus
 from festoon.schemas.replies import Claim, GuestReply, RecordReplyRequest, Replies, ReplyCounts
@@ -83,8 +84,8 @@ async def load_claims_by_guest(
 
 async def load_replies(session: AsyncSession, event: Event) -> Replies:
     result = await session.execute(
-        select(Guest, Reply)
-        .outerjoin(Reply)
+        select(Guest, REPLY_OF_GUEST)
+        .outerjoin_from(Guest, REPLY_OF_GUEST, true())
         .where(Guest.event_id == event.id)
         .order_by(Guest.position)
     )
