@@ -57,7 +57,7 @@ async def upload_photo(
     "/photos/{photoId}", response_class=Response, responses={200: {"content": JPEG_CONTENT}}
 )
 async def download_photo(photo_id: PhotoId, session: SessionDep, event: EventDep) -> Response:
-    jpeg = await thank_yous.load_photo_jpeg(session, event.id, photo_id)
+    jpeg = await thank_yous.load_photo_jpeg(await session.connection(), event.id, photo_id)
     headers = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
     return Response(jpeg, media_type="image/jpeg", headers=headers)
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from festoon import limits
 from festoon.db.models import Event, ThankYou, ThankYouPhoto, User
@@ -92,8 +92,8 @@ async def add_photo(
     return photo
 
 
-async def load_photo_jpeg(session: AsyncSession, event_id: UUID, photo_id: UUID) -> bytes:
-    jpeg = await session.scalar(
+async def load_photo_jpeg(connection: AsyncConnection, event_id: UUID, photo_id: UUID) -> bytes:
+    jpeg = await connection.scalar(
         select(ThankYouPhoto.jpeg).where(
             ThankYouPhoto.event_id == event_id, ThankYouPhoto.id == photo_id
         )

@@ -5,12 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from festoon.clock import get_current_time
 from festoon.db.models import Event, Guest, GuestToken, User
-from festoon.enums import ChangeSubject, GuestSource, GuestTokenKind
+from festoon.enums import GuestSource, GuestTokenKind
 from festoon.errors import ConflictError, InvalidInputError
 from festoon.schemas.guest_page import JoinRequest
-from festoon.services.changes import notify_change
 from festoon.services.event_status import mark_event_sent
 from festoon.services.guest_page.links import check_event_not_ended, lock_group_event
+from festoon.services.guests import raise_guests_revision
 from festoon.services.plan import get_max_guest_count
 from festoon.services.tokens import create_link_token
 
@@ -63,7 +63,6 @@ async def add_group_guest(session: AsyncSession, event: Event, request: JoinRequ
         opened_at=get_current_time(),
     )
     session.add(guest)
-    event.guests_revision += 1
     await session.flush()
     return guest
 
@@ -91,8 +90,5 @@ async def join_event(session: AsyncSession, group_token: str, request: JoinReque
     )
     session.add(guest_token)
     await mark_event_sent(session, event)
-    await notify_change(
-        session, event.owner_id, ChangeSubject.GUESTS, event.id, event.guests_revision
-    )
-    await notify_change(session, event.owner_id, ChangeSubject.REPLIES, event.id)
+    await raise_guests_revision(session, event)
     return guest_token.token

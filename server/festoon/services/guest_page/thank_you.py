@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from festoon.db.models import ThankYou, ThankYouPhoto
 from festoon.errors import NotFoundError
 from festoon.services.guest_page.views import GuestView, ThankYouView
+from festoon.services.thank_yous import load_photo_jpeg
 
 
 async def find_thank_you(connection: AsyncConnection, view: GuestView) -> ThankYouView | None:
@@ -25,13 +26,6 @@ async def find_thank_you(connection: AsyncConnection, view: GuestView) -> ThankY
 
 
 async def load_photo(connection: AsyncConnection, view: GuestView, photo_id: UUID) -> bytes:
-    jpeg = None
-    if await find_thank_you(connection, view):
-        jpeg = await connection.scalar(
-            select(ThankYouPhoto.jpeg).where(
-                ThankYouPhoto.event_id == view.event.id, ThankYouPhoto.id == photo_id
-            )
-        )
-    if jpeg is None:
+    if await find_thank_you(connection, view) is None:
         raise NotFoundError
-    return jpeg
+    return await load_photo_jpeg(connection, view.event.id, photo_id)
