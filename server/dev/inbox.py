@@ -34,7 +34,7 @@ class ReceivedMail:
 
 
 class Inbox:
-    """An SMTP server on a free local port that keeps what it receives in memory."""
+    """An SMTP server on `port`, by default a free one, that keeps what it receives in memory."""
 
     def __init__(self) -> None:
         self.mails: list[ReceivedMail] = []
@@ -52,7 +52,7 @@ class Inbox:
             loop.create_server(
                 lambda: SMTP(self, hostname="localhost", enable_SMTPUTF8=True, loop=loop),
                 SMTP_HOST,
-                port=0,
+                port=self.port,
             )
         )
         self.port = server.sockets[0].getsockname()[1]

@@ -9,24 +9,19 @@ from festoon.app import create_app
 from festoon.production import check_configuration
 from tests.fixtures.factories import create_id
 from tests.fixtures.host import get_error, sign_up
-from tests.fixtures.process import get_unreachable_database_url, start_server
+from tests.fixtures.process import (
+    create_production_environment,
+    get_unreachable_database_url,
+    start_server,
+)
 from tests.fixtures.waiting import TIMEOUT_SECONDS
 
 REQUIRED_NAMES = ["DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "SMTP_HOST", "MAIL_FROM"]
 
 
 @pytest.fixture(scope="module")
-def environment(settings):
-    return {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": "0123456789abcdefghijklmnopqrstuvwxyz",
-        "PUBLIC_URL": "https://festoon.example.com",
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_PORT": str(settings.smtp_port),
-        "SMTP_SECURITY": "none",
-        "MAIL_FROM": settings.mail_from,
-        "WORKER_COUNT": "2",
-    }
+def environment(database_url, running_inbox):
+    return create_production_environment(database_url, running_inbox) | {"WORKER_COUNT": "2"}
 
 
 @pytest.fixture
@@ -83,7 +78,7 @@ def log_path(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def production_client(environment, log_path):
-    with start_server("festoon", environment, log_path) as client:
+    with start_server("festoon", environment, log_path) as (client, _pid):
         yield client
 
 

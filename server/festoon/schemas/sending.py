@@ -8,6 +8,7 @@ from festoon.enums import SentKind, SentVia
 from festoon.schemas.base import Schema
 from festoon.schemas.events import EventSummary
 from festoon.schemas.guests import GuestIds
+from festoon.schemas.types import Text
 
 
 class GuestLink(Schema):
@@ -27,7 +28,7 @@ class GroupLink(Schema):
 
 
 class ReplaceGroupLinkRequest(Schema):
-    group_url: str = Field(description="The link to revoke. A retry returns its replacement.")
+    group_url: Text = Field(description="The link to revoke. A retry returns its replacement.")
 
 
 class SentRecordRequest(Schema):

@@ -18,7 +18,8 @@ def dev_client(database_url, tmp_path_factory):
     url = make_url(database_url)
     new_url = url.set(database=f"{url.database}_dev").render_as_string(hide_password=False)
     environment = {"DATABASE_URL": new_url}
-    with start_server("dev", environment, tmp_path_factory.mktemp("dev") / "server.log") as client:
+    log_path = tmp_path_factory.mktemp("dev") / "server.log"
+    with start_server("dev", environment, log_path) as (client, _pid):
         yield client
     assert run_module("dev.drop_database", environment).returncode == 0
 
