@@ -1,10 +1,10 @@
 import {
-  isPossiblePhoneNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
   getCountryCallingCode,
   validatePhoneNumberLength,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js';
 
 import { normalizeText } from './normalizeText';
@@ -14,7 +14,17 @@ export type Region = string | null | undefined;
 
 const EXTENSION = /[ ,;]*\(?(?:extension|extn?|x|#)[ .:=]*\d{1,6}\)?$|[,;]+\d{1,6}#$/i;
 const SCIENTIFIC_NOTATION = /\d[.,]?\d*E\+?\d+$/i;
-const NORTH_AMERICAN_NUMBER = /^(?:\+?1)?([2-9]\d{9})$/;
+/**
+ * libphonenumber tests a number against every country that shares its calling code (25 for +1), which is slow.
+ * All of them accept the national numbers that these patterns capture.
+ */
+const SHARED_CALLING_CODES = [
+  { callingCode: '1', pattern: /^(?:\+?1)?([2-9]\d{9})$/ },
+  { callingCode: '44', pattern: /^(?:\+440?|0)([1-9]\d{9})$/ },
+  { callingCode: '61', pattern: /^(?:\+610?|0)([2-478]\d{8})$/ },
+];
+/** Shorter lengths exist here only for service numbers, so a guest's number of that length lacks its area code. */
+const MIN_LENGTHS_BY_CALLING_CODE: Record<string, number> = { 1: 10, 55: 10, 61: 9, 91: 10 };
 const PHONE_CHARACTERS = /^\(?\+?[\d ()./-]+$/;
 /** Longer than any phone number, so cutting there only bounds the work spent on a refused value. */
 const MAX_PHONE_TEXT_LENGTH = 250;
@@ -41,14 +51,31 @@ function compactPhone(text: string): string {
   return text.replace(/[^\d+]/g, '');
 }
 
+function countMissingDigits({ countryCallingCode, nationalNumber }: PhoneNumber): number {
+  return Math.max(0, (MIN_LENGTHS_BY_CALLING_CODE[countryCallingCode] ?? 0) - nationalNumber.length);
+}
+
+function isComplete(phoneNumber: PhoneNumber): boolean {
+  // libphonenumber counts the trunk prefix of a short number as a digit, but only a few plans (Italy's) start with 0.
+  if (phoneNumber.nationalNumber.startsWith('0')) return phoneNumber.isValid();
+  return countMissingDigits(phoneNumber) === 0 && phoneNumber.isPossible();
+}
+
+function describeShortNumber(missingDigitCount: number): string {
+  const label = MISSING_DIGIT_LABELS[missingDigitCount - 1];
+  return label ? `This number is ${label} short` : 'This number is too short';
+}
+
 function parsePossibleNumber(digits: string, defaultCountry: CountryCode | undefined): string | null {
-  // libphonenumber tests a North American number against each of 25 countries, which all accept ten digits.
-  const nationalNumber = NORTH_AMERICAN_NUMBER.exec(digits)?.[1];
-  if (nationalNumber && (digits.startsWith('+') || (defaultCountry && getCountryCallingCode(defaultCountry) === '1'))) {
-    return `+1${nationalNumber}`;
+  for (const { callingCode, pattern } of SHARED_CALLING_CODES) {
+    const nationalNumber = pattern.exec(digits)?.[1];
+    if (!nationalNumber) continue;
+    if (digits.startsWith('+') || (defaultCountry && getCountryCallingCode(defaultCountry) === callingCode)) {
+      return `+${callingCode}${nationalNumber}`;
+    }
   }
   const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  return phoneNumber && isComplete(phoneNumber) ? phoneNumber.number : null;
 }
 
 /** Returns the number in E.164, or null unless it has a possible length. Digits are never added or dropped to fit. */
@@ -70,14 +97,16 @@ export function describePhoneError(text: string, region: Region): string {
   const digits = compactPhone(phoneText);
   const country = getCountryCode(region);
   if (!country && !digits.startsWith('+')) return 'Start with + and the country code';
-  const missingDigits = MISSING_DIGIT_LABELS.find((_, index) =>
-    isPossiblePhoneNumber(digits + '0'.repeat(index + 1), country),
-  );
+  const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry: country, extract: false });
+  if (phoneNumber && countMissingDigits(phoneNumber) > 0) return describeShortNumber(countMissingDigits(phoneNumber));
+
   switch (validatePhoneNumberLength(digits, country)) {
     case 'INVALID_COUNTRY':
       return 'Check the country code';
     case 'TOO_SHORT':
-      return missingDigits ? `This number is ${missingDigits} short` : 'This number is too short';
+      return describeShortNumber(
+        MISSING_DIGIT_LABELS.findIndex((_, index) => parsePossibleNumber(digits + '0'.repeat(index + 1), country)) + 1,
+      );
     case 'TOO_LONG':
       return digits.startsWith('+')
         ? 'This number is too long'
