@@ -1,8 +1,11 @@
+import { normalizeName } from '@/lib/guests/normalizeText';
+
 import {
   containsTerm,
   FILLER_TERMS,
   FULL_NAME_TERMS,
   GENERIC_CONTACT_TERMS,
+  isCategory,
   isContactLabelWord,
   isNameLikeWord,
   MOBILE_TERMS,
@@ -15,17 +18,22 @@ const LETTER = /\p{L}/u;
 const CELL_SEPARATOR = /[\t;|]|,(?! )|(?<="), |, (?=")| -+>? /;
 /** The usual case, which needs none of the slower patterns below. */
 const PLAIN_NAME = /^[ ,:-]*(?!and |or )(\p{L}(?:[\p{L} ’'-]*\p{L})?)[ ,:<-]*$/u;
+/** Ordinary words between separators, with nothing to strip unless one of them is a label or a filler. */
+const PLAIN_CELLS = /^[ \t,;:-]*("?)(\p{L}+(?:[ \t’'-]\p{L}+)*)\1[ \t,;:<-]*$/u;
 const LEADING_PUNCTUATION = /^(?:[^\p{L}\d"“'‘]|\p{Extended_Pictographic})+|^(?:and|or) /u;
 const TRAILING_PUNCTUATION = /(?<![^\p{L}\p{M}\d.)"”'’])[^\p{L}\p{M}\d.)"”'’]+$| ?\.{2,}$/u;
 const ENCLOSING_QUOTES = /^["“'‘]+([^]*?)["”'’]+$/;
 const LINK_SCHEME = /\b(?:mailto|tel|sms):\/*$/i;
 const STREET_ADDRESS_OR_PARTY_SIZE = /(?<=\p{L}\.?"?)(?:[,;\t|] ?"?\d+[a-z]? \p{L}.*| \+ ?\d(?=\W*$))/u;
+const POSSESSIVE_LABEL = /['’]s (?:number|phone|cell|mobile|e-?mail)(?: number| address)?(?: is)?[ :-]*$/i;
 const NAME_LIKE_LABEL = /\b(?:Handy|Mob|Cep)\.? ?: *$/;
 const LABEL_BEFORE_COLON = /^([^:]{1,30}):\s*(?=\S)/;
 const PARENTHESIZED_SUFFIX = /\s?[([]([^()[\]]{1,20})[)\]]$/;
 /** Longer text is reported as a name that is too long; the patterns above are not linear in its length. */
 const MAX_ANALYZED_LENGTH = 1000;
+const MOBILE_INITIAL = /\([cm]\)|(?:^|[\s,;|])[cm]: *$/i;
 const INITIAL_LABELS = new Set(['m', 'c', 'h', 'w', 't', 'p', 'e']);
+const RESERVED_TERMS = new Set([...QUALIFIER_TERMS, ...GENERIC_CONTACT_TERMS, ...FILLER_TERMS, ...INITIAL_LABELS]);
 
 /** Tells whether `text` only says what kind of contact follows: "Mobile", "Home phone", "E-mail address". */
 export function isContactLabel(text: string): boolean {
@@ -36,7 +44,11 @@ export function isContactLabel(text: string): boolean {
 }
 
 export function hasMobileLabel(text: string): boolean {
-  return text.length > 2 && containsTerm(normalizeTerm(text), MOBILE_TERMS);
+  return MOBILE_INITIAL.test(text) || (text.length > 2 && containsTerm(normalizeTerm(text), MOBILE_TERMS));
+}
+
+function isReservedWord(word: string): boolean {
+  return isContactLabelWord(word) || RESERVED_TERMS.has(word);
 }
 
 function trimPunctuation(text: string): string {
@@ -67,6 +79,13 @@ function stripTrailingLabel(name: string): string {
   return name;
 }
 
+/** Removes the details from "Ann Lee, yes, 2" or "Ann Lee, Family", and keeps "Lee, Ann" and "Sam Lee, Jr.". */
+function stripDetails(cell: string): string {
+  const [name = '', ...parts] = cell.split(', ');
+  if (!name.includes(' ')) return cell;
+  return [name, ...parts.filter((part) => LETTER.test(part) && !isCategory(part))].join(', ');
+}
+
 function stripLeadingLabel(cell: string): string {
   const label = LABEL_BEFORE_COLON.exec(cell);
   return label?.[1] && FULL_NAME_TERMS.has(normalizeTerm(label[1])) ? cell.slice(label[0].length) : cell;
@@ -76,20 +95,27 @@ function isNamePart(cell: string): boolean {
   return LETTER.test(cell) && (isNameLikeWord(cell) || !FILLER_TERMS.has(normalizeTerm(cell)));
 }
 
-/** Returns the name in the text beside a contact, without separators, quotes and labels; '' when there is none. */
+/**
+ * Returns the name in the text beside a contact, without separators, quotes and labels; '' when there is none.
+ * Several cells stay separated by tabs, for `selectNameCells`.
+ */
 export function extractName(text: string): string {
   if (!LETTER.test(text)) return '';
-  if (text.length > MAX_ANALYZED_LENGTH) return text.trim();
+  if (text.length > MAX_ANALYZED_LENGTH) return normalizeName(text);
+  const plainCells = PLAIN_CELLS.exec(text)?.[2];
+  if (plainCells && !normalizeTerm(plainCells.replaceAll('\t', ' ')).split(' ').some(isReservedWord)) return plainCells;
+
   const cells = text
     .replace(LINK_SCHEME, '')
     .replace(STREET_ADDRESS_OR_PARTY_SIZE, '')
+    .replace(POSSESSIVE_LABEL, '')
     .replace(NAME_LIKE_LABEL, '')
     .split(CELL_SEPARATOR)
-    .map((cell) => trimPunctuation(stripLeadingLabel(cell).replace(/ +/g, ' ')))
+    .map((cell) => stripDetails(trimPunctuation(stripLeadingLabel(cell).replace(/ +/g, ' '))))
     .filter(isNamePart);
   const nameCells = cells.filter((cell, index) => {
     const isMiddleInitial = cell.length <= 2 && index > 0 && index < cells.length - 1;
     return isMiddleInitial || !isContactLabel(cell);
   });
-  return trimPunctuation(stripTrailingLabel(nameCells.join(' ')));
+  return trimPunctuation(stripTrailingLabel(nameCells.join('\t')));
 }

@@ -79,6 +79,7 @@ function joinNameFirstBlocks(entries: RawEntry[]): RawEntry[] {
 
 /** Joins a name with the phones and emails written on the lines below it, or above it when the text starts with one. */
 export function joinBlocks(entries: RawEntry[]): RawEntry[] {
+  if (!entries.some(isContactOnly)) return entries;
   const isContactFirst = isContactOnly(entries[0]) && isNameOnly(entries.at(-1));
   return isContactFirst ? joinNameFirstBlocks([...entries].reverse()).reverse() : joinNameFirstBlocks(entries);
 }

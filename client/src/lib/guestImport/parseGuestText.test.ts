@@ -61,6 +61,13 @@ describe('one person a line', () => {
     'Mia Cole 📞 415-555-0111',
     'Mia Cole +1, 415-555-0111',
     'Mia Cole, Handy: 415-555-0111',
+    'Mia Cole, yes, 2, 415-555-0111',
+    'Mia Cole, Family, 415-555-0111',
+    'Mia Cole (2) 415-555-0111',
+    'Mia Cole x2 415-555-0111',
+    'Mia Cole 415-555-0111 2 kids',
+    "Mia Cole's number is 415-555-0111",
+    '14/03/2027, 18:02 - Sam: Mia Cole 415-555-0111',
     'Mia Cole, 12 Elm St, Springfield, 94110, 415-555-0111',
   ])('reads the phone in %j', (text) => expectGuests(text, [mia]));
 
@@ -76,6 +83,11 @@ describe('one person a line', () => {
     'To: Mia Cole <mia@example.com>',
     'Mia Cole &lt;mia@example.com&gt;',
     'Mia Cole e-mail: mia@example.com',
+    'Mia Cole—mia@example.com',
+    '> To: Mia Cole <mia@example.com>',
+    'An: Mia Cole <mia@example.com>\nBetreff: Picknick',
+    'À : Mia Cole <mia@example.com>',
+    'Sent: Sunday, March 14, 2027 6:02 PM\nTo: Mia\n Cole <mia@example.com>',
   ])('reads the email in %j', (text) => expectGuests(text, [miaByEmail]));
 
   it.each([
@@ -110,6 +122,9 @@ describe('one person a line', () => {
   it('separates a Chinese name from the address that follows it', () =>
     expectGuests('李明ming@example.com', [{ name: '李明', email: 'ming@example.com' }]));
 
+  it('keeps a hyphenated address that repeats the first name', () =>
+    expectGuests('Jean Roux Jean-luc@example.com', [{ name: 'Jean Roux', email: 'jean-luc@example.com' }]));
+
   it('drops a list number before a phone', () => expectGuests('1. 415-555-0111 Mia Cole', [mia]));
 
   it.each(['\n', '\r\n', '\r', '\u2028', '\u2029', '\v', '\n\n \n'])('splits lines at %j', (lineBreak) =>
@@ -140,6 +155,7 @@ describe('one person a line', () => {
     'Mia Cole 415-555-0111 or 415-555-0199',
     'Mia Cole home 415-555-0199, mobile 415-555-0111',
     'Mia Cole 415-555-0199 (work), 415-555-0111 (cell)',
+    'Mia Cole 415-555-0199 (h) 415-555-0111 (c)',
   ])('takes the mobile or else the first number in %j', (text) => expectGuests(text, [mia]));
 
   it.each([
@@ -150,6 +166,7 @@ describe('one person a line', () => {
     ['US', '011 44 7700 900123', '+447700900123'],
     ['FR', '06.39.98.12.34', '+33639981234'],
     ['DE', '030 / 23125 123', '+493023125123'],
+    ['DE', '030 23125123 2 Personen', '+493023125123'],
     ['BR', '(11) 95555-0111', '+5511955550111'],
   ])('in region %s reads %s', (region, phoneText, phone) =>
     expectGuests(`Mia Cole, ${phoneText}`, [{ ...mia, phone }], region),
@@ -184,6 +201,17 @@ describe('several people a line', () => {
     expect(parseGuestText(text, 'US')).toMatchObject({ guests: [miaByEmail], invalidEntries: [{ reason }] });
   });
 
+  it.each([
+    'Mia Cole <mia@example.com>; Zed; Raj Patel <raj@example.com>',
+    'Mia Cole <mia@example.com>, Zed Quinn, Raj Patel <raj@example.com>',
+    'Mia Cole, mia@example.com; Zed Quinn; Raj Patel, raj@example.com',
+  ])('lists the person between two others in %j', (text) => {
+    expect(parseGuestText(text, 'US')).toMatchObject({
+      guests: [miaByEmail, rajByEmail],
+      invalidEntries: [{ text: expect.stringContaining('Zed'), reason: 'missing_contact' }],
+    });
+  });
+
   it('lists each address of a line without names', () => {
     expect(getReasons('a@example.com, b@example.com c@example.com')).toEqual(Array(3).fill('missing_name'));
   });
@@ -197,6 +225,7 @@ describe('one person over several lines', () => {
     'Name: Mia Cole\nHome: 415-555-0199\nMobile: 415-555-0111\nEmail: mia@example.com\nNotes: tea\nName: Raj Patel\nTel: 415-555-0122',
     'First name: Mia\nLast name: Cole\nPhone: 415-555-0111\nEmail: mia@example.com\nRaj Patel 415-555-0122',
     '415-555-0111\nmia@example.com\nMia Cole\n415-555-0122\nRaj Patel',
+    'Mia Cole\n12 Elm St\nSpringfield, CA 94110\n415-555-0111\nmia@example.com\nRaj Patel\n415-555-0122',
   ])('reads %j', (text) => expectGuests(text, [miaInFull, raj]));
 
   it('does not pair a column of names with a column of numbers', () => {
@@ -286,6 +315,7 @@ describe('entries to fix', () => {
     ['Mia Cole, mia@@example.com', 'invalid_email'],
     ['Mia Cole, mia @example.com', 'invalid_email'],
     ['Mia Cole, mia.example.com', 'invalid_email'],
+    ['Mia Cole, mia cole@example.com', 'invalid_email'],
     ['Mia Cole, 415-555-0111, mia@', 'invalid_email'],
     [`${'M'.repeat(101)}, 415-555-0111`, 'name_too_long'],
   ])('lists %j as %s', (text, reason) => {
@@ -304,6 +334,13 @@ describe('limits', () => {
   it('accepts 2,000 people', () => expect(parseGuestText(createLines(2000), 'US').guests).toHaveLength(2000));
 
   it('refuses 2,001 people', () => expect(parseGuestText(createLines(2001), 'US').exceededLimit).toBe('guest_count'));
+
+  it.each([
+    ['one very long line', 'a '.repeat(100_001)],
+    ['more than 10,000 emails', createLines(10_001)],
+    ['more than 10,000 numbers', 'Guest, 415-555-0111\n'.repeat(10_001)],
+    ['more than 50,000 lines that end in a carriage return', 'Guest\r'.repeat(50_001)],
+  ])('refuses %s before parsing', (_, text) => expect(parseGuestText(text, 'US').exceededLimit).toBe('text_size'));
 
   it('refuses text over 2 MB', () =>
     expect(parseGuestText('a'.repeat(2_000_001), 'US').exceededLimit).toBe('text_size'));

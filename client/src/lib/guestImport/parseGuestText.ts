@@ -12,6 +12,25 @@ import type { InvalidEntry, ParsedGuest, ParseResult, RawContact } from './types
 const MAX_ENTRY_COUNT = limits.guestCount * 2;
 /** A vCard or a labelled block takes many lines a person. */
 const MAX_LINE_COUNT = limits.guestCount * 25;
+/** A To field holds the whole list on one line. */
+const MAX_LINE_LENGTH = limits.guestCount * 100;
+/** An export has several emails and numbers a person. Counting them refuses a huge list without reading it. */
+const MAX_CONTACT_COUNT = limits.guestCount * 5;
+const LINE_BREAK = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
+const PHONE_LIKE_DIGITS = /\d(?:[ ().-]{0,2}\d){8,14}/;
+
+function isTooLarge(text: string): boolean {
+  const exceedsCount = (separator: string | RegExp, maxCount: number): boolean =>
+    text.split(separator, maxCount + 1).length > maxCount;
+  if (text.length > limits.pastedTextLength) return true;
+  const lines = text.split(LINE_BREAK, MAX_LINE_COUNT + 1);
+  return (
+    lines.length > MAX_LINE_COUNT ||
+    lines.some((line) => line.length > MAX_LINE_LENGTH) ||
+    exceedsCount('@', MAX_CONTACT_COUNT) ||
+    exceedsCount(PHONE_LIKE_DIGITS, MAX_CONTACT_COUNT)
+  );
+}
 
 function createRefusal(exceededLimit: ParseResult['exceededLimit']): ParseResult {
   return { guests: [], invalidEntries: [], merges: [], ignoredLines: [], exceededLimit };
@@ -28,7 +47,10 @@ function selectContact(contacts: RawContact[], field: ContactField, region: Regi
 }
 
 function toParsedGuest({ name, phone, email }: Person): ParsedGuest {
-  return { name, ...(phone ? { phone } : {}), ...(email ? { email } : {}) };
+  const guest: ParsedGuest = { name };
+  if (phone) guest.phone = phone;
+  if (email) guest.email = email;
+  return guest;
 }
 
 /**
@@ -36,8 +58,7 @@ function toParsedGuest({ name, phone, email }: Person): ParsedGuest {
  * Numbers without a country code are read as `region`'s.
  */
 export function parseGuestText(text: string, region: Region): ParseResult {
-  if (text.length > limits.pastedTextLength) return createRefusal('text_size');
-  if (text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) return createRefusal('text_size');
+  if (isTooLarge(text)) return createRefusal('text_size');
   const { entries, ignoredLines } = readEntries(text, region);
   if (entries.length > MAX_ENTRY_COUNT) return createRefusal('guest_count');
 
@@ -50,7 +71,7 @@ export function parseGuestText(text: string, region: Region): ParseResult {
       email: selectContact(contacts, 'email', region),
     };
     const { person, errors } = validatePerson(input, region);
-    if (person) people.push({ ...person, lineNumber });
+    if (person) people.push({ name: person.name, phone: person.phone, email: person.email, lineNumber });
     else invalidEntries.push({ text: entryText, reason: errors[0].reason, lineNumber, input, errors });
   }
 

@@ -5,7 +5,8 @@ import { parseHeader, type TableHeader } from './parseHeader';
 import { readFreeText } from './readFreeText';
 import { readTable } from './readTable';
 import { readVCard } from './readVCard';
-import type { ReadResult, SourceLine } from './types';
+import { selectNameCells } from './selectNameCells';
+import type { RawEntry, ReadResult, SourceLine } from './types';
 
 type Section = { lines: SourceLine[] } & (
   | { format: 'freeText' }
@@ -21,6 +22,7 @@ const CHARACTERS_BY_ENTITY: Record<string, string> = {
   '&quot;': '"',
   '&nbsp;': ' ',
 };
+const TOTAL_ROW = /^\W*(?:(?:grand |sub)?totals?|summe|gesamt)(?: guests)?[\W\d]*$/i;
 const VCARD_BEGIN = /^\s*BEGIN:VCARD\s*$/i;
 const VCARD_END = /^\s*END:VCARD\s*$/i;
 
@@ -65,6 +67,10 @@ function ignoreTitleLines(result: ReadResult): ReadResult {
   return { entries: [], ignoredLines: [...result.ignoredLines, ...titleLines] };
 }
 
+function isTotalRow({ text }: RawEntry): boolean {
+  return TOTAL_ROW.test(text);
+}
+
 /** Splits pasted text into one unvalidated entry a person. */
 export function readEntries(pastedText: string, region: Region): ReadResult {
   const lines = normalizeText(pastedText)
@@ -76,8 +82,10 @@ export function readEntries(pastedText: string, region: Region): ReadResult {
     const result = readSection(section, region);
     return index === 0 && sections[1]?.format === 'table' ? ignoreTitleLines(result) : result;
   });
+  const entries = results.flatMap((result) => selectNameCells(result.entries));
+  const totalRows = entries.filter(isTotalRow).map(({ text, lineNumber }) => ({ text, lineNumber }));
   return {
-    entries: results.flatMap(({ entries }) => entries),
-    ignoredLines: results.flatMap(({ ignoredLines }) => ignoredLines),
+    entries: entries.filter((entry) => !isTotalRow(entry)),
+    ignoredLines: [...results.flatMap(({ ignoredLines }) => ignoredLines), ...totalRows],
   };
 }

@@ -19,7 +19,12 @@ import {
 const LABELLED_LINE = /^([^:]{1,30}):/;
 /** A Markdown heading or code fence, or Excel's delimiter hint. */
 const MARKUP_LINE = /^(?:#+ |```|sep=.?$)/i;
-const UNFINISHED_ADDRESS = />[,;] *[^\s<>@][^<>@]*$/;
+const UNFINISHED_ADDRESS = /(?:>[,;]|^(?:to|cc|bcc):)\s*[^\s<>@][^<>@]*$/i;
+const OPEN_QUOTED_CELL = /(?:^|[\t,;])"[^"\t]+$/;
+const QUOTED_CELL_END = /^[^"\t]+"(?:[\t,;]|$)/;
+const MAX_CELL_LINE_COUNT = 6;
+const CITY_LINE = /^[\p{L} .'-]{2,40}, [A-Z]{2} \d{5}(?:-\d{4})?$/u;
+const STREET_LINE = /^\d{1,5}[a-z]? [^@\d]{3,40}\d{0,4}[a-z]?$/i;
 const HEADER_DELIMITER = /[\t;|]|,(?=.*,)/;
 
 export function hasContent({ text }: SourceLine): boolean {
@@ -40,6 +45,22 @@ function joinLabelledNames(lines: SourceLine[]): SourceLine[] {
     if (LAST_NAME_TERMS.has(term) && previousLine) previousLine.text += ` ${value}`;
     else joinedLines.push({ ...line, text: FIRST_NAME_TERMS.has(term) ? value : line.text });
   }
+  return joinedLines;
+}
+
+/** Joins the lines of a spreadsheet row that has a line break inside a quoted cell. */
+function joinQuotedCells(lines: SourceLine[]): SourceLine[] {
+  const joinedLines: SourceLine[] = [];
+  let joinedUntilIndex = -1;
+  lines.forEach((line, index) => {
+    const previousLine = joinedLines.at(-1);
+    if (previousLine && index <= joinedUntilIndex) previousLine.text += ` ${line.text}`;
+    else joinedLines.push({ ...line });
+    if (!OPEN_QUOTED_CELL.test(line.text)) return;
+    const nextLines = lines.slice(index + 1, index + MAX_CELL_LINE_COUNT);
+    const closingIndex = nextLines.findIndex(({ text }) => text.includes('"'));
+    if (QUOTED_CELL_END.test(nextLines[closingIndex]?.text ?? '')) joinedUntilIndex = index + 1 + closingIndex;
+  });
   return joinedLines;
 }
 
@@ -80,11 +101,19 @@ function isHeading(entry: RawEntry, nextEntry: RawEntry | undefined, isFirstEntr
   );
 }
 
+/** Tells whether the line is a labelled detail ("Notes: …") or a part of a postal address. */
+function isDetailLine(line: SourceLine, nextLine: SourceLine | undefined): boolean {
+  const text = line.text.trim();
+  if (CITY_LINE.test(text) || (STREET_LINE.test(text) && CITY_LINE.test(nextLine?.text.trim() ?? ''))) return true;
+  return DETAIL_LABEL_TERMS.has(getLabelTerm(text)) && !text.includes('@');
+}
+
 /** Reads text that has no column header: one or several people a line, or one person over several lines. */
 export function readFreeText(lines: SourceLine[], region: Region): ReadResult {
   const ignoredLines: SourceLine[] = [];
-  const lineEntries = joinLabelledNames(unwrapAddressLines(lines.filter(hasContent))).flatMap((line) => {
-    if (!DETAIL_LABEL_TERMS.has(getLabelTerm(line.text)) || line.text.includes('@')) return readLine(line, region);
+  const joinedLines = joinLabelledNames(unwrapAddressLines(joinQuotedCells(lines.filter(hasContent))));
+  const lineEntries = joinedLines.flatMap((line, index) => {
+    if (!isDetailLine(line, joinedLines[index + 1])) return readLine(line, region);
     ignoredLines.push(line);
     return [];
   });

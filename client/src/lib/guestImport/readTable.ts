@@ -18,6 +18,9 @@ interface TableRow {
 }
 
 const CONTACT_DATA = /@|(?:\d[ ().-]*){5}/;
+/** A column headed "Number" can hold a row number or a party size. */
+const ROW_NUMBER = /^\d{1,2}$/;
+const EMAIL_WITH_SPACE = /^[\w.-]+ [\w.-]+@\S+$/;
 
 function splitRows(lines: SourceLine[], delimiter: string): TableRow[] {
   const tableText = lines.map(({ text }) => text).join('\n');
@@ -34,7 +37,8 @@ function splitRows(lines: SourceLine[], delimiter: string): TableRow[] {
 }
 
 function getCell(cells: string[], roles: ColumnRole[], role: ColumnRole): string {
-  return normalizeName(cells[roles.indexOf(role)] ?? '').replace(/^"([^"]*)"?$/, '$1');
+  const cell = cells[roles.indexOf(role)];
+  return cell ? normalizeName(cell).replace(/^"([^"]*)"?$/, '$1') : '';
 }
 
 /** "Name" holds the whole name in some exports and one part of it in others, so parts that it contains are skipped. */
@@ -48,9 +52,11 @@ function joinNameCells(cells: string[], roles: ColumnRole[]): string {
 
 function readContactCell(cell: string, role: ColumnRole, isMobile: boolean, region: Region): RawContact[] {
   const value = cell.trim();
-  const { tokens } = tokenizeLine(value, region);
+  if (role === 'email' && EMAIL_WITH_SPACE.test(value)) return [{ field: 'email', value, isMobile }];
+  const { tokens, trailingText } = tokenizeLine(value, region);
   if (tokens.length > 0) return tokens.map((token) => ({ field: token.field, value: token.value, isMobile }));
-  if (role !== 'email') return /[1-9]/.test(value) ? [{ field: 'phone', value, isMobile }] : [];
+  if (role === 'contact' && ROW_NUMBER.test(value)) return [];
+  if (role !== 'email') return /[1-9]/.test(trailingText) ? [{ field: 'phone', value, isMobile }] : [];
   const isPlaceholder = !/[.@]\p{L}/u.test(value) || FILLER_TERMS.has(normalizeTerm(value));
   return isPlaceholder ? [] : [{ field: 'email', value, isMobile }];
 }
@@ -89,8 +95,25 @@ function matchesHeader(cells: string[], roles: ColumnRole[]): boolean {
   return roles.some((role) => NAME_ROLES.includes(role)) && cells.length > 1 && !hasExtraCells && !hasContactInName;
 }
 
+/** Returns the first column index of each list, since a sheet can hold several side by side: Name, Phone, Name, Phone. */
+function findListStarts(roles: ColumnRole[]): number[] {
+  const firstRole = roles.find((role) => NAME_ROLES.includes(role) || CONTACT_ROLES.includes(role));
+  const starts = roles.flatMap((role, index) => (role === firstRole ? [index] : []));
+  const areListsComplete = starts.every((start, index) => {
+    const listRoles = roles.slice(start, starts[index + 1]);
+    return [NAME_ROLES, CONTACT_ROLES].every((required) => listRoles.some((role) => required.includes(role)));
+  });
+  return areListsComplete ? [0, ...starts.slice(1)] : [0];
+}
+
+function readPerson(cells: string[], roles: ColumnRole[], region: Region): Pick<RawEntry, 'name' | 'contacts'> {
+  const name = joinNameCells(cells, roles) || getCell(cells, roles, 'nickname');
+  return { name, contacts: readContacts(cells, roles, region) };
+}
+
 /** Reads the rows below a column header. */
 export function readTable(lines: SourceLine[], { delimiter, roles }: TableHeader, region: Region): RawEntry[] {
+  const listStarts = findListStarts(roles);
   return splitRows(lines, delimiter).flatMap(({ cells, lines: rowLines }): RawEntry[] => {
     const contentLines = rowLines.filter(hasContent);
     const [firstLine] = contentLines;
@@ -98,7 +121,13 @@ export function readTable(lines: SourceLine[], { delimiter, roles }: TableHeader
     if (!matchesHeader(cells, roles)) return contentLines.flatMap((line) => readLine(line, region));
 
     const text = contentLines.map((line) => line.text.trim()).join('\n');
-    const name = joinNameCells(cells, roles);
-    return [{ text, lineNumber: firstLine.lineNumber, name, contacts: readContacts(cells, roles, region) }];
+    const { lineNumber } = firstLine;
+    if (listStarts.length === 1) return [{ text, lineNumber, ...readPerson(cells, roles, region) }];
+    return listStarts.flatMap((start, index) => {
+      const listCells = cells.slice(start, listStarts[index + 1]);
+      const person = readPerson(listCells, roles.slice(start, listStarts[index + 1]), region);
+      const isEmpty = person.name === '' && person.contacts.length === 0;
+      return isEmpty ? [] : [{ text: listCells.join(delimiter).trim(), lineNumber, ...person }];
+    });
   });
 }

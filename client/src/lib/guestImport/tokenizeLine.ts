@@ -24,9 +24,15 @@ const EMAIL = [
 
 const DATE = String.raw`(?:19|20)\d\d[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.](?:19|20)\d\d|\d\d?/\d\d?/\d\d`;
 const TIME = String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`;
-const PARTY_SIZE = String.raw`\(\+?\d\d?\)(?![ .-]*\(?\d)|(?<=\d )\+ ?\d$`;
+const PARTY_SIZE = [
+  String.raw`\(\+?\d\d?\)(?![ .-]*\(?\d)`,
+  String.raw`\([2-9]\)(?= \(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}\b)`,
+  String.raw`(?<=\d )\+ ?\d$|(?<=[a-z] )x\d(?= )`,
+  String.raw`(?<=\d{2} )(?:[-(/] ?)?\d (?:kid|child|adult|people|person|pessoa|ppl|pax|guest|seat|kind|erwachsene|enfant)[a-z]*`,
+].join('|');
+const PRICE = String.raw`[$€£₹]\d{1,5}(?:\.\d\d)?(?![\w@])`;
 const NON_CONTACT = new RegExp(
-  String.raw`https?://\S+|(?<![\w+./-])(?:(?:${DATE})(?:[ T]${TIME})?|${TIME})(?![\w@]|[./-]\d)|${PARTY_SIZE}|\?subject=[^\s)>]*`,
+  String.raw`https?://\S+|(?<![\w+./-])(?:(?:${DATE})(?:[ T]${TIME})?|${TIME})(?![\w@]|[./-]\d)|${PARTY_SIZE}|${PRICE}|\?subject=[^\s)>]*`,
   'gi',
 );
 
@@ -41,12 +47,19 @@ const EMAIL_HINT = /@|\.[a-z]{3}/i;
 const PHONE_PATTERN = new RegExp(PHONE, 'gi');
 /** Chinese, Japanese and Korean text puts no space between a name and an address. */
 const UNSPACED_CJK_NAME = /[\u3040-\u9fff\uac00-\ud7a3](?=[\w.+-]+@)/g;
+/** "Bo Ruiz-bo@example.com": a capitalized word after another word, then a hyphen and an address in lower case. */
+const HYPHEN_BEFORE_EMAIL = /(?<=\p{L} )(\p{Lu}[\p{L}’']{1,30})-(?=[a-z\d][\w.+-]{0,63}@)/gu;
+/** A postal code that ends a cell, after a state or soon after a street address. */
+const POSTAL_CODE =
+  /[ \t,;]\d{5}(?:-\d{4})?(?=[\t,;]|$)(?<=(?:, [A-Z]{2}|[\t,;] ?\d{1,5} \p{L}\D{1,80})[ \t,;][\d-]{5,10})/gu;
+const WORD_BEFORE_EMAIL = /(?<![\p{L}\d.])([a-z]{1,30})[._]? $/u;
 const PHONE_BOUNDARY = /[ /]+/g;
 const MIN_PHONE_DIGIT_COUNT = 5;
 /** A shorter number that ends the line is still reported as an incomplete phone. */
 const MIN_FINAL_PHONE_DIGIT_COUNT = 3;
 const MIN_PHONE_PAIR_DIGIT_COUNT = 16;
 const MAX_PHONE_PAIR_LENGTH = 50;
+const NAME_SEARCH_LENGTH = 30;
 
 interface ContactMatch {
   field: ContactField;
@@ -58,14 +71,27 @@ function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
 
-function maskMatch(match: string): string {
-  return '\t'.repeat(match.length);
+/** `matchAll` would copy the pattern for every line, which takes longer than matching it. */
+function findMatches(text: string, pattern: RegExp, field: ContactField): ContactMatch[] {
+  const matches: ContactMatch[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push({ field, value: match[0], start: match.index });
+  }
+  return matches;
+}
+
+/** Replaces each match with tabs, so that the indexes of the remaining text stay the same. */
+function maskMatches(text: string, matches: ContactMatch[]): string {
+  let maskedText = '';
+  for (const { value, start } of matches)
+    maskedText += text.slice(maskedText.length, start) + '\t'.repeat(value.length);
+  return maskedText + text.slice(maskedText.length);
 }
 
 /** Splits two numbers written side by side, but only where both halves are complete numbers. */
 function splitPhonePair(match: ContactMatch, region: Region): ContactMatch[] {
   const { value, start } = match;
-  if (countDigits(value) < MIN_PHONE_PAIR_DIGIT_COUNT || value.length > MAX_PHONE_PAIR_LENGTH) return [match];
+  if (value.length > MAX_PHONE_PAIR_LENGTH || countDigits(value) < MIN_PHONE_PAIR_DIGIT_COUNT) return [match];
   for (const boundary of value.matchAll(PHONE_BOUNDARY)) {
     const secondStart = boundary.index + boundary[0].length;
     const [first, second] = [value.slice(0, boundary.index), value.slice(secondStart)];
@@ -81,11 +107,7 @@ function splitPhonePair(match: ContactMatch, region: Region): ContactMatch[] {
 }
 
 function findPhones(text: string, hasEmail: boolean, region: Region): ContactMatch[] {
-  const candidates = [...text.matchAll(PHONE_PATTERN)].map((match): ContactMatch => ({
-    field: 'phone',
-    value: match[0],
-    start: match.index,
-  }));
+  const candidates = findMatches(text, PHONE_PATTERN, 'phone');
   const phones = candidates.filter(({ value }) => countDigits(value) >= MIN_PHONE_DIGIT_COUNT);
   if (phones.length > 0 || hasEmail) return phones.flatMap((phone) => splitPhonePair(phone, region));
   return candidates
@@ -93,16 +115,33 @@ function findPhones(text: string, hasEmail: boolean, region: Region): ContactMat
     .filter(({ value }) => countDigits(value) >= MIN_FINAL_PHONE_DIGIT_COUNT && text.trimEnd().endsWith(value));
 }
 
+/** Separates a name from an address that it touches, unless the word repeats the name: "Jean Jean-luc@example.com". */
+function separateNameFromEmail(text: string): string {
+  if (!text.includes('@')) return text;
+  return text
+    .replace(HYPHEN_BEFORE_EMAIL, (match, word: string, index: number) =>
+      text.slice(Math.max(0, index - NAME_SEARCH_LENGTH), index).includes(word) ? match : `${word} `,
+    )
+    .replace(UNSPACED_CJK_NAME, '$& ');
+}
+
+/** Extends the match over "bo" in "Bo Ruiz, bo ruiz@example.com", so that the space is reported as a typo. */
+function includeDetachedLocalPart(match: ContactMatch, text: string): ContactMatch {
+  const precedingText = text.slice(Math.max(0, match.start - NAME_SEARCH_LENGTH), match.start);
+  const [detachedText, word] = WORD_BEFORE_EMAIL.exec(precedingText) ?? [];
+  if (!detachedText || !word) return match;
+  const nameWords = precedingText.slice(0, -detachedText.length).split(/\P{L}+/u);
+  const capitalizedWord = word.charAt(0).toUpperCase() + word.slice(1);
+  if (!nameWords.includes(capitalizedWord)) return match;
+  return { ...match, value: detachedText + match.value, start: match.start - detachedText.length };
+}
+
 /** Finds everything in a line that is meant as a phone or an email, valid or not, and the text around it. */
 export function tokenizeLine(line: string, region: Region): TokenizedLine {
-  const text = line.replace(NON_CONTACT, '').replace(UNSPACED_CJK_NAME, '$& ');
-  const emails = [...(EMAIL_HINT.test(text) ? text.matchAll(EMAIL_PATTERN) : [])].map((match): ContactMatch => ({
-    field: 'email',
-    value: match[0],
-    start: match.index,
-  }));
-  const textWithoutEmails = emails.length > 0 ? text.replace(EMAIL_PATTERN, maskMatch) : text;
-  const matches = [...emails, ...findPhones(textWithoutEmails, emails.length > 0, region)];
+  const text = separateNameFromEmail(line.replace(NON_CONTACT, '').replace(POSTAL_CODE, ''));
+  const emails = EMAIL_HINT.test(text) ? findMatches(text, EMAIL_PATTERN, 'email') : [];
+  const phones = findPhones(maskMatches(text, emails), emails.length > 0, region);
+  const matches = emails.map((email) => includeDetachedLocalPart(email, text)).concat(phones);
   matches.sort((first, second) => first.start - second.start);
 
   let offset = 0;

@@ -10,7 +10,9 @@ function createVocabulary(commaSeparatedTerms: string): ReadonlySet<string> {
 /** Reduces a header or a label to lower-case words without accents, digits or punctuation. */
 export function normalizeTerm(text: string): string {
   if (text === '' || PLAIN_WORDS.test(text)) return text.toLowerCase();
-  return normalizeSearchText(text)
+  const searchText = normalizeSearchText(text);
+  if (PLAIN_WORDS.test(searchText)) return searchText;
+  return searchText
     .replace(/([a-z])\(s\)/g, '$1')
     .replace(/[^\p{L}\p{M}]+/gu, ' ')
     .replace(/\be (mail|post)/g, 'e$1')
@@ -36,7 +38,7 @@ export const LAST_NAME_TERMS = createVocabulary(`
   soyad, soyadı, фамилия, прізвище, επώνυμο, 姓, اسم العائلة, שם משפחה`);
 
 export const MOBILE_TERMS = createVocabulary(`
-  mobile, mob, cell, cellphone, cellular, mobilephone, iphone, whatsapp, sms, móvil, celular, portable, cellulare, handy,
+  mobile, mob, cell, cellphone, cellular, mobilephone, iphone, whatsapp, zap, sms, móvil, celular, portable, cellulare, handy,
   handynummer, mobil, mobilnummer, mobiltelefon, mobiel, gsm, telemóvel, komórka, cep, мобильный, κινητό, 手机, 手机号,
   手机号码, 手機, 携帯, 携帯電話, 携帯番号, 휴대폰, 핸드폰, جوال, الجوال, موبایل, נייד, मोबाइल`);
 
@@ -66,7 +68,16 @@ export const EXCLUDED_COLUMN_TERMS = createVocabulary(`
   prefix, suffix, display, file, event, user, plus`);
 
 export const DETAIL_LABEL_TERMS = createVocabulary(`
-  address, note, notes, company, organization, birthday, fax, website, diet, dietary, allergies, rsvp, subject, date, time`);
+  address, note, notes, company, organization, birthday, fax, website, diet, dietary, allergies, rsvp, subject, date, time,
+  sent, mailed by, signed by, security, importance, betreff, gesendet, datum, objet, envoyé, asunto, assunto`);
+
+/** Values of the columns that stand beside a name in a guest list: a group, a relation, a reply or a meal. */
+const CATEGORY_TERMS = createVocabulary(`
+  family, friend, friends, work, coworker, coworkers, colleague, colleagues, neighbor, neighbors, neighbour, neighbours,
+  school, college, church, bride, brides, groom, grooms, side, cousin, aunt, uncle, sister, brother, adult, child, kid,
+  vip, invited, confirmed, attending, coming, going, not, declined, accepted, pending, yes, no, maybe, vegan, vegetarian,
+  veg, chicken, beef, fish, familie, freunde, arbeit, ja, nein, famille, amis, travail, oui, non, familia, amigos,
+  trabajo, trabalho`);
 
 export const TITLE_TERMS = createVocabulary(`
   guests, guestlist, list, invitees, invites, attendees, contacts, exported, invitados, invités, gäste, gästeliste, liste,
@@ -77,7 +88,7 @@ export const FILLER_TERMS = createVocabulary(`
   yes, no, maybe, true, false, x, n a, none, null, nan, tbd, tbc, unknown, missing, and, or, at`);
 
 /** Labels and fillers that are also people's names. */
-const NAME_LIKE_TERMS = createVocabulary('mel, handy, cep, mob, nan, or');
+const NAME_LIKE_TERMS = createVocabulary('mel, handy, cep, mob, zap, nan, or');
 
 /** Tells whether `word` is capitalized as a name and can be one, although the vocabularies above have it. */
 export function isNameLikeWord(word: string): boolean {
@@ -86,6 +97,13 @@ export function isNameLikeWord(word: string): boolean {
 
 export function containsTerm(term: string, vocabulary: ReadonlySet<string>): boolean {
   return term.split(' ').some((word) => vocabulary.has(word));
+}
+
+/** Tells whether `text` has only category words: "Family", "Bride's side", but not "The Park Family". */
+export function isCategory(text: string): boolean {
+  return normalizeTerm(text)
+    .split(' ')
+    .every((word) => CATEGORY_TERMS.has(word));
 }
 
 export function isContactLabelWord(word: string): boolean {
