@@ -12,6 +12,7 @@ export * from './motifs/figures';
 export * from './motifs/flowers';
 export * from './motifs/foliage';
 export * from './motifs/light';
+export * from './motifs/music';
 export * from './motifs/paint';
 export * from './motion/beats';
 export * from './nodes';

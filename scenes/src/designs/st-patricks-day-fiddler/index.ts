@@ -1,26 +1,25 @@
 import {
-  brushPath,
-  createBlob,
+  createBeamedNotes,
   createDrift,
-  createDryBrush,
+  createEighthNote,
   createEllipse,
   createGroup,
-  createRectangle,
-  drawBrushedShape,
+  createPopIn,
+  drawDaisy,
+  drawPaintedBand,
+  drawPaintedShape,
   fillPath,
   joinRange,
-  mapRange,
-  repeatPath,
   repeatRadially,
   samplePath,
   strokePath,
   type DesignSource,
+  type SceneChild,
   type SceneNode,
-  type Tones,
 } from '../../kit';
-import { CREAM, FOREST, GOLD, GREEN, INK, LIME } from '../st-patricks-day-shared/palette';
+import { CREAM, FOREST, GOLD, GREEN, LIME, ORANGE } from '../st-patricks-day-shared/palette';
 import { drawShamrocks } from '../st-patricks-day-shared/motifs';
-import { drawFiddler, drawLamb } from './sheep';
+import { drawBodhran, drawPint, drawPlayingFiddle } from './instruments';
 
 /** Two-strand plait along +x; each strand passes alternately over and under the other. */
 function drawPlait(crossingCount: number): SceneNode[] {
@@ -54,80 +53,6 @@ const drawBorder = (): SceneNode[] => [
   ...[76, 1004].flatMap((x) => [76, 1544].map((y) => drawTrinityKnot(x, y))),
 ];
 
-const PUB: Tones = ['#6c1820', '#a82c2c', '#d8584c'];
-
-const drawPub = (): SceneNode =>
-  createGroup(
-    { enter: { delay: 4, y: 200 } },
-    fillPath('M110,640H970V1350H110Z', PUB[1]),
-    fillPath(createDryBrush('M170,740V1320M910,740V1320M200,1280H880', { spread: 70, count: 14, width: 5 }), PUB[2]),
-    fillPath('M230,1220V860Q230,730 540,730Q850,730 850,860V1220Z', GOLD[1]),
-    fillPath(
-      createEllipse({ x: 540, y: 1000, radius: 250, radiusY: 210 }) +
-        createDryBrush(createEllipse({ x: 540, y: 1000, radius: 250, radiusY: 200 }), {
-          spread: 40,
-          count: 36,
-          width: 7,
-        }),
-      '#fcd868',
-    ),
-    fillPath(
-      repeatPath(
-        'M-13,0V-46L-5,-58V-80H5V-58L13,-46V0Z',
-        [260, 296, 332, 748, 784, 820].flatMap((x) => [
-          { x, y: 1216 },
-          { x, y: 1096, scale: 0.86 },
-        ]),
-      ),
-      '#dc8c20',
-    ),
-    strokePath('M354,752V1220M478,732V1220M602,732V1220M726,752V1220M230,860H850M230,980H850M230,1100H850', GOLD[0], {
-      width: 6,
-    }),
-    strokePath(
-      'M230,1220V860Q230,730 540,730Q850,730 850,860V1220Z' +
-        joinRange(4, (index) => `M${236 + index * 156},1256h140v60h-140Z`),
-      PUB[0],
-      { width: 12 },
-    ),
-    fillPath('M100,606H980V690H100Z', INK),
-    strokePath('M100,604H980M100,692H980', GOLD[1], { width: 9 }),
-    drawShamrocks(
-      mapRange(9, (index) => ({ x: 220 + index * 80, y: 648, scale: 0.27 })),
-      GOLD,
-    ),
-  );
-
-const drawBrickwork = (): SceneNode =>
-  fillPath(
-    joinRange(13 * 9, (index) => {
-      const row = Math.floor(index / 9);
-      return createRectangle({ x: 50 + (index % 9) * 104 + (row % 2) * 52, y: 96 + row * 40, width: 97, height: 33 });
-    }),
-    '#185a3b',
-  );
-
-const drawCobbles = (): SceneNode[] => [
-  fillPath('M60,1340H1020V1560H60Z', '#2c4448'),
-  ...['#58787c', '#74948c'].map((color, parity) =>
-    fillPath(
-      joinRange(44, (index) =>
-        (index % 3 === 0) === (parity === 1)
-          ? createBlob({
-              x: 90 + (index % 11) * 88 + (Math.floor(index / 11) % 2) * 44,
-              y: 1364 + Math.floor(index / 11) * 48,
-              radius: 42,
-              radiusY: 20,
-              error: 0.08,
-            })
-          : '',
-      ),
-      color,
-    ),
-  ),
-  fillPath(createEllipse({ x: 510, y: 1462, radius: 190, radiusY: 24 }), FOREST[0], { opacity: 0.55 }),
-];
-
 function drawShamrockVine(side: number): SceneNode {
   const stem = 'M80,1260C170,1000 90,800 124,560S70,200 230,124Q360,90 480,120';
   const placements = samplePath(stem, { count: 18, start: 0.06 + side * 0.015 }).map(({ x, y, index }) => ({
@@ -151,69 +76,84 @@ function drawShamrockVine(side: number): SceneNode {
   );
 }
 
+const SUN = { x: 540, y: 1010 };
+
+function drawMeadowFlowers(): SceneNode {
+  const daisy = drawDaisy({ petalColor: CREAM, centerColor: GOLD[1], shadeColor: LIME[2] });
+  return createGroup(
+    { enter: { delay: 50, y: 220, fade: false } },
+    drawShamrocks(
+      [
+        { x: 330, y: 1500, rotation: -20, scale: 0.6 },
+        { x: 620, y: 1490, rotation: 14, scale: 0.7 },
+        { x: 900, y: 1480, rotation: 30, scale: 0.6 },
+      ],
+      LIME,
+    ),
+    [
+      { x: 420, y: 1510, scale: 0.42 },
+      { x: 530, y: 1516, scale: 0.3 },
+      { x: 730, y: 1516, scale: 0.44 },
+    ].map((placement) => createGroup(placement, daisy)),
+  );
+}
+
+const drawSunset = (): SceneChild[] => [
+  createGroup(
+    { ...SUN, enter: { delay: 0, duration: 60, scale: 0 } },
+    drawPaintedShape(createEllipse({ radius: 440 }), { color: '#2c7c48', markCount: 30 }),
+    drawPaintedShape(createEllipse({ radius: 390 }), { color: '#fbe08c', markCount: 30 }),
+    createGroup({ spin: 15 }, fillPath(repeatRadially('M0,0L376,-24V24Z', { count: 24, error: 0 }), '#fff0bc')),
+  ),
+  drawPaintedBand('M-20,1130Q240,1040 540,1170Q800,1060 1100,1120', { color: LIME[1], markCount: 0 }),
+  drawPaintedBand('M-20,1270Q300,1190 600,1280T1100,1230', { color: GREEN[1], markCount: 10 }),
+  drawPaintedBand('M-20,1400Q540,1340 1100,1410', { color: GREEN[0], markCount: 14 }),
+];
+
 const drawMusic = (): SceneNode[] =>
   [
-    [740, 870, 30],
-    [680, 860, 10],
-    [262, 1010, -10],
-    [300, 860, 20],
+    [300, 900, -20],
+    [420, 830, -10],
+    [820, 1090, 10],
+    [520, 790, 10],
+    [750, 930, 10],
   ].map(([x, y, driftX], index) =>
     createGroup(
       {
         x,
         y,
+        scale: 1.2,
         enter: { delay: 80, duration: 36, scale: 0 },
         timeline: {
-          keyframes: createDrift({ x: driftX, y: -80, rotation: driftX / 3, vanish: 'scale' }),
-          delay: index * 60 + 30,
+          keyframes: createDrift({ x: driftX, y: -80, rotation: driftX, vanish: 'scale' }),
+          delay: index * 36 + 70,
         },
       },
-      fillPath(
-        index % 2
-          ? createEllipse({ radius: 17, radiusY: 13 }) + 'M10,0V-64Q44,-52 38,-22Q32,-40 17,-42V0Z'
-          : createEllipse({ radius: 17, radiusY: 13 }) +
-              createEllipse({ x: 46, y: -8, radius: 17, radiusY: 13 }) +
-              'M10,0V-60L63,-72V-8H56V-52L17,-43V0Z',
-        FOREST[0],
-      ),
+      fillPath(index % 2 ? createEighthNote() : createBeamedNotes(), index % 3 ? FOREST[1] : ORANGE[0]),
     ),
   );
 
-const drawPint = (): SceneNode[] => [
-  ...drawBrushedShape('M-84,0Q-112,-90 -84,-180H84Q112,-90 84,0Z', {
-    tones: ['#6c3418', '#b46c34', '#e0a060'],
-    shadeWidth: 18,
-    pattern: [
-      strokePath('M-44,0Q-58,-90 -44,-180M0,0V-180M44,0Q58,-90 44,-180', '#6c3418', { width: 4 }),
-      strokePath('M-94,-40Q0,-24 94,-40M-94,-142Q0,-126 94,-142', INK, { width: 15, cap: 'butt' }),
-    ],
-  }),
-  fillPath(createEllipse({ y: -180, radius: 84, radiusY: 15 }), '#e0a060'),
-  fillPath('M-30,-180Q-30,-230 -42,-264V-306H42V-264Q30,-230 30,-180Z', '#2c1810'),
-  fillPath('M-43,-284V-310Q0,-326 43,-310V-284Z', CREAM),
-  brushPath('M-28,-274Q-20,-230 -18,-190', '#a4745c', { width: 7 }),
-  ...drawShamrocks([{ x: 4, y: -244, scale: 0.19 }], GOLD),
-];
-
 export const design: DesignSource = {
   occasionId: 'st-patricks-day',
-  name: 'The fiddler',
+  name: 'The session',
   description:
-    'A sheep in a green hat plays the fiddle and dances a jig with a lamb outside a red pub, in a gold Celtic plait wound with shamrocks.',
+    'A fiddle plays a jig beside a bodhrán and a pint of stout, over green hills in a gold Celtic plait wound with shamrocks.',
   titleColor: CREAM,
   accentColor: GOLD[2],
   backgroundColor: FOREST[1],
-  focusY: 960,
-  posterFrame: 24,
+  focusY: 1090,
+  posterFrame: 14,
   drawScene: () => [
-    drawBrickwork(),
-    drawPub(),
-    drawCobbles(),
+    drawSunset(),
     drawBorder(),
     [1, -1].map(drawShamrockVine),
-    createGroup({ x: 196, y: 1420, scale: 0.8, enter: { delay: 44, scale: 0, easing: 'overshoot' } }, drawPint()),
-    drawFiddler(),
-    drawLamb({ x: 846, y: 1496, scale: 0.48 }, 30),
+    createGroup(
+      { x: 764, y: 1370, scale: 0.92, enter: createPopIn(36), oscillate: { scale: 0.025, cycles: 8 } },
+      drawBodhran(),
+    ),
+    drawPlayingFiddle(),
+    createGroup({ x: 190, y: 1510, scale: 0.9, enter: createPopIn(44) }, drawPint()),
+    drawMeadowFlowers(),
     drawMusic(),
   ],
 };

@@ -1,10 +1,11 @@
 import paper from 'paper';
 import { createRandom, type Seeded } from '../random';
-import { joinRange } from '../range';
-import { intersectPaths, parsePath, toPoint, transformPath, type PathSample, type Point } from './path';
+import { joinRange, mapRange } from '../range';
+import { getPolarPoint, intersectPaths, parsePath, toPoint, transformPath, type PathSample, type Point } from './path';
 import { createRectangle } from './shapes';
 
 const ATTEMPTS_PER_POINT = 60;
+const GOLDEN_ANGLE = 137.5;
 
 export interface ScatterOptions extends Seeded {
   count: number;
@@ -98,3 +99,9 @@ export function createStripes(region: string, { width, gap = width, rotation = 0
   );
   return intersectPaths(transformPath(stripes, { x: center.x, y: center.y, rotation }), region);
 }
+
+/** Points that fill a disc evenly, like the seeds of a sunflower. A `firstRing` of 1 leaves the centre empty. */
+export const getSpiralPoints = (
+  count: number,
+  { spacing, firstRing = 0 }: { spacing: number; firstRing?: number },
+): Point[] => mapRange(count, (index) => getPolarPoint(spacing * Math.sqrt(index + firstRing), index * GOLDEN_ANGLE));

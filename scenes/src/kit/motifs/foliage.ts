@@ -1,5 +1,13 @@
 import type { Tones } from '../color';
-import { getPolarPoint, samplePath, transformPath, type Placement, type Point } from '../geometry/path';
+import {
+  getPolarPoint,
+  repeatPath,
+  samplePath,
+  transformPath,
+  type PathSample,
+  type Placement,
+  type Point,
+} from '../geometry/path';
 import { createDots } from '../geometry/shapes';
 import { fillPath, strokePath, type SceneNode } from '../nodes';
 import { createRandom } from '../random';
@@ -87,3 +95,44 @@ export function drawBerrySprig(
     strokePath(createDots(tips.map(([x, y]) => [x - 3, y - 5])), '#fff6e6', { width: diameter / 4, opacity: 0.8 }),
   ];
 }
+
+export interface LeafletOptions {
+  /** Outline of one leaflet along +x. */
+  leaflet: string;
+  tones: Tones;
+  /** Degrees between the stem and a leaflet, at the base and at the tip. */
+  spread: [base: number, tip: number];
+  /** Maps the fraction of the stem's length to the scale of a leaflet. */
+  getScale: (t: number) => Pick<Placement, 'scale' | 'scaleX'>;
+}
+
+/** Paired leaflets of a fern or a palm frond at `samples` of its stem, dark on one side. */
+export function drawLeaflets(
+  samples: PathSample[],
+  { leaflet, tones: [dark, base], spread: [baseAngle, tipAngle], getScale }: LeafletOptions,
+): SceneNode[] {
+  const createSide = (side: number): string =>
+    repeatPath(
+      leaflet,
+      samples.map(({ x, y, angle, t }) => ({
+        x,
+        y,
+        rotation: angle + side * (baseAngle - t * (baseAngle - tipAngle)),
+        ...getScale(t),
+      })),
+    );
+  return [fillPath(createSide(1), dark), fillPath(createSide(-1), base)];
+}
+
+/** Round glossy fruit at `points`: grapes or berries. `offsets` shift the base and the highlight to the upper left. */
+export const drawRoundFruit = (
+  points: Point[],
+  {
+    tones,
+    diameters,
+    offsets,
+  }: { tones: Tones; diameters: [dark: number, base: number, light: number]; offsets: [base: number, light: number] },
+): SceneNode[] =>
+  [0, ...offsets].map((offset, index) =>
+    strokePath(createDots(points.map(([x, y]) => [x - offset, y - offset])), tones[index], { width: diameters[index] }),
+  );

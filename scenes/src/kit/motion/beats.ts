@@ -3,7 +3,7 @@ import { LOOP_FRAME_COUNT } from '../../format';
 import { samplePath } from '../geometry/path';
 import { mapRange } from '../range';
 import { applyEasing, type Easing } from './easing';
-import type { Keyframe, TrimKeyframe } from './types';
+import type { Entrance, Keyframe, TrimKeyframe } from './types';
 
 export interface BeatTiming {
   startFrame?: number;
@@ -53,28 +53,6 @@ export const createHop = ({
     { frame: 0.87, scaleX: 1 + squash, scaleY: 1 - squash },
     { frame: 1, scale: 1 },
   ]);
-
-export interface RollOptions extends BeatTiming {
-  fromX?: number;
-  toX: number;
-  radius: number;
-  easing?: Easing;
-}
-
-/** Rolls a round object without slipping. The pivot belongs at its centre. */
-export const createRoll = ({
-  startFrame = 0,
-  duration = 90,
-  fromX = 0,
-  toX,
-  radius,
-  easing = 'out',
-}: RollOptions): Keyframe[] =>
-  scheduleBeat(
-    startFrame,
-    duration,
-    [fromX, toX].map((x, frame) => ({ frame, x, rotation: (x / radius) * (180 / Math.PI), easing })),
-  );
 
 export interface DriftOptions extends BeatTiming {
   x?: number;
@@ -164,3 +142,11 @@ export const createTrimSweep = ({
     { frame: 1 - travelRatio, start: 0, easing: 'linear' },
     { frame: 1, start: 1 },
   ]);
+
+/** Entrance that grows from nothing and overshoots. */
+export const createPopIn = (delay: number, { duration = 40 } = {}): Entrance => ({
+  delay,
+  duration,
+  scale: 0,
+  easing: 'overshoot',
+});
