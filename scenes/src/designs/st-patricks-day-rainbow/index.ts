@@ -3,11 +3,13 @@ import {
   createEllipse,
   createGroup,
   createHop,
+  createPopIn,
   createScallop,
   drawCloudBank,
   drawDaisy,
   drawPaintedBand,
   drawShadedShape,
+  drawTwinkle,
   fillPath,
   mixColors,
   repeatPath,
@@ -27,18 +29,28 @@ import { drawCoins, drawFlyingCoins, drawPotOfGold } from './treasure';
 
 const SKY = '#e4f4e4';
 const RAINBOW = ['#e8544c', '#f8943c', '#ffd050', '#68bc60', '#4c9cd4', '#8868bc'];
-const CLOUD: Tones = ['#c4dce4', '#ffffff', '#ffffff'];
+const CLOUD: Tones = ['#a8cce0', '#e8f4f8', '#ffffff'];
 
+/** Rises behind the hills on the left, arches over the title and ends in the pot. */
 const drawRainbow = (): SceneNode[] =>
   RAINBOW.flatMap((color, index) => {
-    const radius = 556 - index * 27;
-    const top = -8 + index * 27;
-    const arch = `M${540 - radius},1060V480C${540 - radius},${top + 130} ${540 - radius * 0.7},${top} 540,${top}C${540 + radius * 0.7},${top} ${540 + radius},${top + 130} ${540 + radius},480V1060`;
+    const inset = index * 30;
+    const right = 1090 - inset;
+    const top = inset - 4;
+    const footX = 660 - index * 46;
+    const arch =
+      `M${inset - 10},1060V440C${inset - 10},${top + 120} ${160 + inset * 0.6},${top} 540,${top}` +
+      `C${920 - inset * 0.6},${top} ${right},${top + 120} ${right},420` +
+      `C${right},${840 - index * 46} ${footX},${700 - index * 26} ${footX},1060`;
     return [
-      strokePath(arch, color, { width: 31, cap: 'butt', drawOn: { delay: index * 5, duration: 56 } }),
+      strokePath(arch, color, {
+        width: index === RAINBOW.length - 1 ? 36 : 54,
+        cap: 'butt',
+        drawOn: { delay: index * 3, duration: 60 },
+      }),
       createGroup(
-        { enter: { delay: 70, duration: 30 } },
-        fillPath(createDryBrush(arch, { spread: 22, count: 16, length: 130, width: 4 }), mixColors(color, CREAM, 0.5)),
+        { enter: { delay: 76, duration: 30 } },
+        fillPath(createDryBrush(arch, { spread: 22, count: 18, length: 130, width: 4 }), mixColors(color, CREAM, 0.5)),
       ),
     ];
   });
@@ -157,31 +169,20 @@ const drawCornerShamrocks = (side: number): SceneNode =>
 export const design: DesignSource = {
   occasionId: 'st-patricks-day',
   name: 'Pot of gold',
-  description:
-    'A leprechaun’s striped legs kick out of a pot of gold and send coins flying, under a rainbow in green fields of shamrocks.',
+  description: 'A rainbow pours into a pot of gold and sends coins flying, in green fields of sheep and shamrocks.',
   titleColor: FOREST[1],
   accentColor: '#9c3c10',
   backgroundColor: SKY,
   isCover: true,
-  focusY: 960,
+  focusY: 1080,
   posterFrame: 10,
   drawScene: () => [
     drawSky(),
     drawRainbow(),
-    [
-      { x: 60, y: 900 },
-      { x: 150, y: 970, scale: 0.8 },
-      { x: 10, y: 990 },
-      { x: 1030, y: 870 },
-      { x: 940, y: 950, scale: 0.8 },
-      { x: 1070, y: 970 },
-    ].map((placement) =>
-      createGroup(
-        { ...placement, oscillate: { x: 6, phase: placement.x / 300 } },
-        drawShadedShape(transformPath(createScallop({ radius: 100, lobeCount: 8, depth: 0.18 }), { scaleY: 0.72 }), {
-          tones: CLOUD,
-          shadeWidth: 18,
-        }),
+    createGroup(
+      { oscillate: { x: 8 } },
+      ['M-20,880Q110,850 220,960', 'M-20,970H160', 'M880,970Q990,880 1110,890'].map((spine) =>
+        drawCloudBank(spine, { count: 5, radius: 70, tones: CLOUD }),
       ),
     ),
     drawFields(),
@@ -191,16 +192,23 @@ export const design: DesignSource = {
     drawCoins([
       { x: 300, y: 1470, rotation: -14 },
       { x: 366, y: 1496 },
-      { x: 640, y: 1500, rotation: 12 },
+      { x: 640, y: 1510, rotation: 12 },
+      { x: 810, y: 1450, rotation: -8 },
     ]),
     [1, -1].map(drawClover),
+    [
+      [290, 690, 30],
+      [400, 780, 20],
+      [520, 640, 22],
+      [250, 820, 16],
+    ].map(([x, y, radius]) => drawTwinkle({ x, y, radius, color: GOLD[0] })),
     createGroup(
       {
-        x: 754,
-        y: 1050,
-        rotation: 26,
-        scale: 0.9,
-        enter: { delay: 84, duration: 32, scale: 0, easing: 'overshoot' },
+        x: 770,
+        y: 1060,
+        rotation: 22,
+        scale: 1.05,
+        enter: createPopIn(84, { duration: 32 }),
         timeline: { keyframes: createHop({ startFrame: 140, height: 40 }) },
       },
       drawTopHat(),

@@ -2,9 +2,9 @@ import {
   createEllipse,
   createGroup,
   createPathMotion,
+  createPopIn,
   createRandom,
   createStar,
-  createStripes,
   drawBrushedShape,
   drawShadedShape,
   fillPath,
@@ -19,7 +19,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { CREAM, FOREST, GOLD, GREEN, ORANGE } from '../st-patricks-day-shared/palette';
+import { GOLD } from '../st-patricks-day-shared/palette';
 import { drawShamrocks } from '../st-patricks-day-shared/motifs';
 
 const IRON: Tones = ['#121a24', '#2a3644', '#66808c'];
@@ -34,24 +34,7 @@ export function drawCoins(placements: Placement[]): SceneNode[] {
   ];
 }
 
-function drawLeg(side: number): SceneNode {
-  const stocking = 'M-26,-130L-19,-270H19L28,-130Z';
-  return createGroup(
-    { x: side * 46, y: -470, scaleX: side, rotation: side * 15, oscillate: { rotation: 13, cycles: 4, phase: 0 } },
-    fillPath(stocking, CREAM),
-    fillPath(createStripes(stocking, { width: 18, rotation: 84 }), ORANGE[1]),
-    drawBrushedShape('M-54,60C-70,-30 -56,-110 -32,-140H34C60,-110 70,-30 54,60Z', { tones: GREEN, shadeWidth: 14 }),
-    strokePath('M-28,-140H30', FOREST[1], { width: 18 }),
-    drawShadedShape('M-26,-256H28Q40,-280 84,-282Q112,-280 116,-262C146,-300 110,-324 60,-324L8,-316V-332H-28Z', {
-      tones: IRON,
-      shadeWidth: 7,
-      highlight: 'M30,-306Q80,-316 116,-296',
-    }),
-    strokePath('M20,-266l26,-14l-12,-22l-26,14Z', GOLD[1], { width: 7 }),
-  );
-}
-
-/** The origin is on the grass. A leprechaun has dived into the gold head first. */
+/** The origin is on the grass.  */
 export function drawPotOfGold(): SceneNode {
   const heapRows = mapRange(4, (row) =>
     samplePath(`M${-90 - row * 42},${-486 + row * 30}Q0,${-540 + row * 48} ${90 + row * 42},${-486 + row * 30}`, {
@@ -59,8 +42,8 @@ export function drawPotOfGold(): SceneNode {
     }).map(({ x, y }) => ({ x, y, rotation: createRandom(x, y).getJitter(36) })),
   );
   return createGroup(
-    { x: 540, y: 1440, enter: { delay: 24, duration: 44, scale: 0, easing: 'overshoot' } },
-    createGroup({ enter: { delay: 76, duration: 36, y: 300, fade: false, easing: 'overshoot' } }, [-1, 1].map(drawLeg)),
+    { x: 540, y: 1460, scale: 1.04, enter: createPopIn(24, { duration: 44 }) },
+
     fillPath('M-230,-370Q-170,-500 0,-516Q170,-500 230,-370Z', GOLD[0]),
     heapRows.map(drawCoins),
     fillPath(mirrorPath('M110,-50L150,14Q180,24 190,4L186,-80Z'), IRON[0]),
