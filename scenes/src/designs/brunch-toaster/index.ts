@@ -1,18 +1,21 @@
 import {
   brushPath,
-  createBlob,
   createDots,
-  createDryBrush,
   createEllipse,
   createGroup,
-  createSpline,
+  createPopIn,
+  createRectangle,
+  createStripes,
   drawAnemone,
   drawBrushedShape,
+  drawCloudBank,
   drawFlorets,
   drawLeaves,
+  drawPaintedBand,
   drawPeony,
   drawRose,
   drawShadedShape,
+  drawSprig,
   fillPath,
   joinRange,
   mapRange,
@@ -20,88 +23,94 @@ import {
   repeatRadially,
   samplePath,
   strokePath,
+  toPoint,
   transformPath,
   type DesignSource,
-  type Placement,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { BLUE, CREAM, CRUMB, CRUST, INK, LEAF, ORANGE, RED, YELLOW } from '../brunch-shared/palette';
+import { BLUE, CREAM, CRUST, INK, LEAF, ORANGE, RED, YELLOW } from '../brunch-shared/palette';
 import { drawBlueberries, drawCoffeeCup, drawCroissant, drawOrangeHalf, drawStrawberries } from '../brunch-shared/food';
 import { drawEggCup, drawMokaPot, drawToaster } from './toaster';
 
-const BREAD =
-  'M116,1340V470Q116,430 92,400C20,300 70,96 320,84Q450,80 540,116Q630,80 760,84C1010,96 1060,300 988,400Q964,430 964,470V1340Z';
-const EGG_WHITE = createSpline([
-  [540, 570],
-  [720, 580],
-  [820, 690],
-  [906, 820],
-  [880, 980],
-  [890, 1160],
-  [740, 1290],
-  [540, 1300],
-  [300, 1280],
-  [190, 1130],
-  [204, 960],
-  [176, 790],
-  [290, 690],
-  [380, 580],
-]);
+const WINDOW = 'M130,1240V420C130,170 320,76 540,76C760,76 950,170 950,420V1240Z';
+const SKY = '#fff0c8';
+
 const MINT: Tones = ['#3c9c88', '#7ccfb4', '#d0f2dc'];
 
 function drawTiles(): SceneNode[] {
-  const centers = mapRange(80, (index) => ({ x: (index % 8) * 144 + 36, y: Math.floor(index / 8) * 144 + 40 })).filter(
-    ({ x, y }) => x < 200 || x > 880 || y < 200,
-  );
+  const centers = [
+    ...mapRange(10, (row) => [40, 1040].map((x) => ({ x, y: row * 140 + 10 }))).flat(),
+    ...mapRange(6, (column) => ({ x: 183 + column * 143, y: 10 })),
+  ];
   return [
-    fillPath('M0,0H1080V1620H0Z', BLUE[1]),
-    strokePath(
-      joinRange(10, (index) => `M${index * 144 - 36},0V1400M0,${index * 144 - 32}H1080`),
-      BLUE[0],
-      { width: 6 },
-    ),
+    fillPath('M0,0H1080V1620H0Z', BLUE[1], { holes: WINDOW }),
+    strokePath(repeatPath('M-70,-70H70V70H-70Z', centers), BLUE[0], { width: 5 }),
     fillPath(repeatPath(repeatRadially('M10,0Q34,-26 56,0Q34,26 10,0Z', { count: 4, error: 0 }), centers), BLUE[2]),
     strokePath(repeatPath(repeatRadially('M30,30l14,14', { count: 4, error: 0 }), centers), CREAM, { width: 8 }),
-    strokePath(createDots(centers.map(({ x, y }) => [x, y])), YELLOW[1], { width: 20 }),
+    strokePath(createDots(centers.map(toPoint)), YELLOW[1], { width: 20 }),
   ];
 }
 
-const drawBread = (): SceneNode[] => [
-  strokePath(transformPath(BREAD, { x: 14, y: 18 }), BLUE[0], { width: 50 }),
-  fillPath(BREAD, CRUMB[2]),
-
-  fillPath(
-    createDryBrush(transformPath(BREAD, { x: 43, y: 40, scaleX: 0.92, scaleY: 0.98 }), {
-      spread: 44,
-      count: 110,
-      length: 120,
-      width: 8,
-    }),
-    CRUMB[1],
-  ),
-  strokePath(BREAD, CRUST[1], { width: 48 }),
-  fillPath(createDryBrush(BREAD, { spread: 36, count: 80, length: 120, width: 7 }), CRUST[0]),
-];
-
-/** The yolk rises like the sun. */
-const drawFriedEgg = (): SceneNode[] => [
+const drawSunrise = (): SceneChild[] => [
+  drawPaintedBand('M-20,566H1100', { color: '#84ccdc', markCount: 0 }),
+  drawPaintedBand('M-20,800Q540,760 1100,800', { color: '#54acd4', markCount: 22 }),
   createGroup(
-    { pivot: [540, 1100], enter: { delay: 0, scale: 0 } },
-    strokePath(transformPath(EGG_WHITE, { x: 3, y: 5 }), CRUMB[0], { width: 14 }),
-    fillPath(EGG_WHITE, '#ffffff'),
-  ),
-  createGroup(
-    { x: 540, y: 950, scale: 0.84, enter: { delay: 4, duration: 70, y: 300, scale: 0.3, fade: false } },
+    { x: 540, y: 1110, enter: { delay: 4, duration: 80, scale: 0 } },
     createGroup(
-      { spin: 30 },
-      fillPath(repeatRadially('M322,-20L404,0L322,20Z', { count: 12, error: 0 }), YELLOW[1]),
-      fillPath(repeatRadially('M322,-14L376,0L322,14Z', { count: 12, phase: 15, error: 0 }), ORANGE[1]),
+      { spin: 20 },
+      fillPath(repeatRadially('M0,0L540,-36V36Z', { count: 18, error: 0 }), CREAM, { opacity: 0.4 }),
     ),
-    drawBrushedShape(createBlob({ radius: 304, error: 0.01 }), { tones: YELLOW, shadeWidth: 36 }),
-    brushPath('M-244,-90Q-210,-200 -110,-240', CREAM, { width: 26 }),
   ),
+  drawCloudBank('M100,1090Q540,1260 980,1090', { count: 11, radius: 84, tones: ['#c4e0ec', CREAM, '#ffffff'] }),
+  drawPaintedBand('M-20,1170H1100', { color: CREAM, markCount: 0 }),
 ];
+
+function drawCurtain(side: number): SceneNode {
+  const drape = 'M110,560H300C290,760 250,900 160,990C200,1070 220,1150 216,1240H110Z';
+  return createGroup(
+    { x: 540 - side * 540, scaleX: side },
+    fillPath(drape, CREAM),
+    [0, 90].map((rotation) => fillPath(createStripes(drape, { width: 24, rotation }), RED[1], { opacity: 0.45 })),
+    brushPath('M180,570Q180,820 130,990M244,570Q234,820 146,990M146,1000Q176,1120 170,1236', RED[0], {
+      width: 12,
+      opacity: 0.4,
+    }),
+    strokePath('M110,984Q140,1006 168,990', YELLOW[1], { width: 16 }),
+  );
+}
+
+/** The lowered blind is the background of the title. */
+const drawBlindHem = (): SceneNode[] => [
+  fillPath(`M120,550V572${'a30,30 0 0 0 60,0'.repeat(14)}V550Z`, RED[1]),
+  strokePath(createDots(mapRange(14, (index) => [150 + index * 60, 578])), CREAM, { width: 12 }),
+];
+
+const drawWindowFrame = (): SceneNode[] => [
+  strokePath(WINDOW, BLUE[0], { width: 56 }),
+  strokePath(WINDOW, CREAM, { width: 40 }),
+  strokePath(WINDOW, MINT[1], { width: 8 }),
+  fillPath(createRectangle({ x: 80, y: 1220, width: 920, height: 44, cornerRadius: 12 }), CREAM),
+];
+
+const drawTrailingPlant = (side: number): SceneNode =>
+  createGroup(
+    { x: 540 - side * 540, scaleX: side, enter: { delay: 20, scale: 0 }, oscillate: { rotation: 1, phase: side / 4 } },
+    [
+      `M40,-20Q130,260 80,${560 + side * 50}`,
+      'M0,20Q220,110 420,40',
+      'M20,0Q170,120 150,330',
+      'M0,60Q50,240 20,420',
+    ].map((stem, index) =>
+      drawSprig(stem, {
+        leafCount: 9,
+        leafLength: 96 - index * 6,
+        width: 32,
+        tones: index % 2 ? ['#3c8c58', '#78bc6c', '#d8f0a8'] : LEAF,
+      }),
+    ),
+  );
 
 const drawCounter = (): SceneNode[] => [
   fillPath('M0,1300H1080V1620H0Z', MINT[2]),
@@ -175,30 +184,30 @@ const drawBreakfastPlate = (): SceneNode[] => [
   ]),
 ];
 
-const drawPopIn = (placement: Placement, delay: number, nodes: SceneNode[]): SceneNode =>
-  createGroup({ ...placement, enter: { delay, duration: 40, scale: 0, easing: 'overshoot' } }, nodes);
-
 export const design: DesignSource = {
   occasionId: 'brunch',
-  name: 'Sunny side up',
+  name: 'Rise and shine',
   description:
-    'Two slices of toast leap from a red toaster as a fried egg rises like the sun on a giant slice of bread, against blue kitchen tiles.',
+    'Two slices of toast leap from a red toaster in front of a sunny kitchen window with gingham curtains and blue tiles.',
   titleColor: BLUE[0],
   accentColor: RED[0],
-  backgroundColor: CRUMB[2],
-  focusY: 1020,
+  backgroundColor: SKY,
+  focusY: 960,
   posterFrame: 124,
   drawScene: () => [
+    drawSunrise(),
+    [1, -1].map(drawCurtain),
+    drawBlindHem(),
     drawTiles(),
-    drawBread(),
-    drawFriedEgg(),
+    drawWindowFrame(),
+    [1, -1].map(drawTrailingPlant),
     drawCounter(),
-    drawPopIn({ x: 164, y: 1396 }, 34, drawMokaPot()),
-    drawPopIn({ x: 970, y: 1390 }, 40, drawFlowerJug()),
+    createGroup({ x: 150, y: 1410, enter: createPopIn(34) }, drawMokaPot()),
+    createGroup({ x: 970, y: 1400, enter: createPopIn(40) }, drawFlowerJug()),
     drawToaster(),
-    drawPopIn({ x: 130, y: 1580, scale: 1.05 }, 48, drawCoffeeCup(BLUE)),
-    drawPopIn({ x: 880, y: 1560, scale: 0.85 }, 54, drawEggCup()),
-    drawPopIn({ x: 1030, y: 1550, rotation: 24 }, 60, drawAvocado()),
-    drawPopIn({ x: 550, y: 1590 }, 64, drawBreakfastPlate()),
+    createGroup({ x: 150, y: 1580, scale: 1.05, enter: createPopIn(48) }, drawCoffeeCup(BLUE)),
+    createGroup({ x: 880, y: 1580, scale: 0.85, enter: createPopIn(54) }, drawEggCup()),
+    createGroup({ x: 1030, y: 1550, rotation: 24, enter: createPopIn(60) }, drawAvocado()),
+    createGroup({ x: 550, y: 1570, enter: createPopIn(64) }, drawBreakfastPlate()),
   ],
 };

@@ -6,6 +6,7 @@ import {
   createGroup,
   createHeart,
   createHop,
+  createPopIn,
   createRectangle,
   createWobble,
   drawBrushedShape,
@@ -78,7 +79,7 @@ export function drawToaster(): SceneNode {
     {
       x: 540,
       y: 1410,
-      enter: { delay: 20, duration: 44, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(20, { duration: 44 }),
       timeline: {
         keyframes: [
           ...createWobble({ startFrame: 28, duration: 30, rotation: 1.5, swingCount: 7 }),
