@@ -1,132 +1,106 @@
 import {
-  brushPath,
-  clipLines,
+  createBlob,
   createDots,
-  createEllipse,
   createGroup,
   createHop,
-  createPoseHold,
+  createPopIn,
   createWobble,
   drawBlinkingEyes,
   drawBrushedShape,
-  drawCloudBank,
+  drawFlorets,
+  drawRibbonBow,
   drawShadedShape,
   fillPath,
-  joinRange,
+  mirrorPath,
   samplePath,
   strokePath,
-  type Keyframe,
   type Placement,
+  type SceneChild,
   type SceneNode,
 } from '../../kit';
-import { BILL, BLUE, INK, PEACH, WHITE, WOOD, YOLK } from './palette';
+import { BILL, BLUE, CREAM, INK, PEACH, WHITE, WOOD, YOLK } from './palette';
 
-const HATCH_FRAME = 110;
+const CANOPY =
+  'M-340,0Q-272,34 -204,6Q-136,44 -68,10Q0,48 68,10Q136,44 204,6Q272,34 340,0C320,170 160,240 0,240C-160,240 -320,170 -340,0Z';
 
-function drawDucklingHead(): SceneNode[] {
-  return [
-    fillPath('M30,-8Q54,-4 66,-8Q62,16 28,16Z', BILL),
-    fillPath(`${createEllipse({ radius: 38 })}M-8,-34q-10,-18 -2,-24q6,8 8,18q4,-14 14,-14q0,12 -4,22Z`, YOLK[1]),
-    strokePath('M2,14h1', PEACH[1], { width: 16 }),
-    strokePath('M16,-8v2', INK, { width: 10 }),
-  ];
-}
+/** Faces right, with the origin under its body and a height of 300. */
+const drawDuckling = (index: number, hat: SceneNode[] = []): SceneChild[] => [
+  drawBrushedShape('M60,-150C20,-160 -70,-120 -130,-176C-160,-60 -90,0 0,0C96,0 124,-100 60,-150Z', {
+    tones: YOLK,
+    shadeWidth: 16,
+  }),
+  createGroup(
+    { x: 20, y: -100, timeline: { keyframes: createWobble({ startFrame: 40 + index * 50, rotation: 30 }) } },
+    drawShadedShape('M0,-10C-20,-34 -70,-20 -104,-44Q-108,-20 -94,-12Q-100,8 -82,12C-60,54 16,46 0,-10Z', {
+      tones: [YOLK[0], YOLK[2], CREAM],
+      shadeWidth: 7,
+    }),
+  ),
+  createGroup(
+    { x: 36, y: -206, oscillate: { rotation: 5, cycles: 2, phase: index / 3 } },
+    fillPath('M56,14Q90,22 112,16Q96,48 52,38Z', '#d05c24'),
+    fillPath('M-14,-68q-22,-30 -6,-44q12,12 16,32q6,-30 28,-30q2,22 -10,44Z', YOLK[1]),
+    drawBrushedShape(createBlob({ radius: 78, radiusY: 74, error: 0.015 }), { tones: YOLK, shadeWidth: 9 }),
+    fillPath('M60,-12C78,-14 88,4 124,-4C124,24 80,32 52,24Q48,2 60,-12Z', BILL),
+    strokePath('M4,26h4', PEACH[1], { width: 30 }),
+    drawBlinkingEyes([[30, -14]], { diameter: 20, color: INK, startFrame: 10 + index * 80 }),
+    hat,
+  ),
+];
 
-function drawDuckling(placement: Placement, index: number): SceneNode {
+const drawBonnet = (): SceneNode[] => [
+  ...drawShadedShape('M-66,56C-130,-20 -60,-116 34,-84C-10,-60 -30,0 -22,70Z', { tones: BLUE, shadeWidth: 8 }),
+  strokePath(createDots(samplePath('M36,-82C-10,-60 -30,0 -22,62', { count: 8 })), CREAM, { width: 26 }),
+  strokePath('M-20,72L20,80c40,-26 50,22 2,2c20,40 -28,46 -2,0', BLUE[1], { width: 10 }),
+];
+
+const drawEggshell = (): SceneNode[] => [
+  createGroup(
+    { x: -14, y: -40, rotation: -18 },
+    drawShadedShape('M-78,6C-76,-112 76,-112 78,6L54,-16L30,6L4,-18L-24,6L-50,-16Z', { tones: WHITE, shadeWidth: 10 }),
+  ),
+];
+
+function drawPassenger(placement: Placement, index: number, hat?: SceneNode[]): SceneNode {
   return createGroup(
     {
       ...placement,
-      enter: { delay: 56 + index * 10, duration: 26, scale: 0 },
-      timeline: { keyframes: createHop({ startFrame: HATCH_FRAME + 20 + index * 14, height: 44 }) },
+      enter: createPopIn(50 + index * 12),
+      timeline: { keyframes: createHop({ startFrame: 30 + index * 50, height: 40 }) },
     },
-    strokePath('M-10,-20V-2h16M16,-20V-2h16', BILL, { width: 7 }),
-    drawShadedShape('M40,-76C20,-84 -30,-66 -62,-90C-76,-30 -40,-12 0,-12C46,-12 62,-50 40,-76Z', {
-      tones: YOLK,
-      shadeWidth: 9,
-    }),
-    brushPath('M-32,-58Q-12,-24 16,-50', YOLK[0], { width: 7 }),
-    createGroup({ x: 24, y: -104 }, drawDucklingHead()),
+    drawDuckling(index, hat),
   );
 }
 
-function drawMother(): SceneNode {
-  return createGroup(
-    { x: 320, y: 1344, enter: { delay: 30, duration: 36, scale: 0 } },
-    strokePath('M-20,-40V0h34M36,-40V-4h34', BILL, { width: 12 }),
-    createGroup(
-      { pivot: [60, -130], timeline: { keyframes: createPoseHold({ startFrame: 50, duration: 140, rotation: 16 }) } },
-      fillPath('M116,-288Q150,-272 180,-274Q170,-244 108,-250Z', BILL),
-      drawShadedShape(
-        'M20,-120C50,-190 20,-230 30,-280C44,-336 128,-326 124,-266C122,-240 100,-236 100,-216C100,-190 120,-160 110,-110Z',
-        { tones: WHITE, shadeWidth: 10 },
-      ),
-      drawBlinkingEyes([[94, -284]], { diameter: 13, color: INK, startFrame: 20 }),
-      strokePath('M82,-260h1', PEACH[2], { width: 20 }),
-      fillPath('M14,-250C-16,-320 50,-356 104,-326C60,-320 50,-280 56,-236Z', BLUE[1]),
-      strokePath(createDots(samplePath('M104,-326C60,-320 50,-280 56,-240', { count: 7 })), BLUE[2], { width: 17 }),
-      strokePath('M56,-236L94,-216c30,-20 40,14 2,2c16,30 -20,36 -2,0', BLUE[1], { width: 8 }),
-    ),
-    drawBrushedShape('M96,-180C40,-150 -70,-150 -150,-200C-160,-80 -90,-26 10,-26C120,-26 140,-120 96,-180Z', {
-      tones: WHITE,
-      shadeWidth: 18,
-    }),
-    brushPath('M50,-110C30,-50 -70,-60 -100,-130M-80,-126q30,26 70,24M-50,-132q26,12 56,10', WHITE[0], { width: 9 }),
-  );
-}
-
-/** The egg in the laundry basket rocks, and the newest duckling lifts its shell. */
-function drawBasket(): SceneNode {
-  const basket = 'M-120,-110H120L96,0H-96Z';
-  const keyframes: Keyframe[] = [
-    { frame: 20, y: 0 },
-    { frame: 40, y: 66 },
-    { frame: HATCH_FRAME, y: 66, easing: 'overshoot' },
-    { frame: HATCH_FRAME + 20, y: 0 },
-  ];
-  return createGroup(
-    { x: 770, y: 1330, scale: 1.05, enter: { delay: 40, duration: 36, scale: 0 } },
-    strokePath('M-116,-100c-50,-10 -40,50 8,44M116,-100c50,-10 40,50 -8,44', WOOD[0], { width: 10 }),
-    drawCloudBank('M-90,-116H90', { count: 5, radius: 32, tones: BLUE }),
-    createGroup(
-      { y: -110, timeline: { keyframes: createWobble({ startFrame: 56, duration: 50, rotation: 10 }) } },
-      createGroup(
-        { y: -94, timeline: { keyframes } },
-        fillPath('M-34,10H34V70H-34Z', YOLK[1]),
-        createGroup({ scaleX: -1, scale: 0.92 }, drawDucklingHead()),
-        drawShadedShape('M-56,-10C-50,-104 50,-104 56,-10L38,-32L20,-14L0,-34L-20,-16L-38,-34Z', {
-          tones: WHITE,
-          shadeWidth: 8,
-        }),
-      ),
-      drawShadedShape('M-60,-46L-38,-58L-20,-40L0,-60L20,-40L38,-58L60,-46C70,50 -70,50 -60,-46Z', {
-        tones: WHITE,
-        shadeWidth: 10,
-      }),
-    ),
-    drawBrushedShape(basket, {
-      tones: WOOD,
-      shadeWidth: 16,
+/** An upturned umbrella with three ducklings aboard. */
+export const drawUmbrellaBoat = (): SceneNode =>
+  createGroup(
+    { x: 540, y: 1140, enter: createPopIn(14), oscillate: { rotation: 2.5, y: 6 } },
+    fillPath('M-340,0Q-270,-20 -210,-60Q-100,-44 0,-80Q100,-44 210,-60Q270,-20 340,0L0,120Z', '#c85450'),
+    strokePath('M-210,-60L0,120L210,-60M0,-80V120', CREAM, { width: 5 }),
+    strokePath('M0,40V-300', WOOD[0], { width: 13 }),
+    strokePath('M0,-290V-340C0,-420 104,-420 104,-346', WOOD[1], { width: 28 }),
+    createGroup({ y: -290, scale: 0.62, oscillate: { rotation: 6, cycles: 2 } }, drawRibbonBow(BLUE)),
+    drawPassenger({ x: -190, y: 52, scale: 1.1 }, 0, drawBonnet()),
+    drawPassenger({ x: 190, y: 52, scale: 1.1, scaleX: -1 }, 1),
+    drawPassenger({ x: 50, y: -404, scale: 0.5 }, 2, drawEggshell()),
+    drawBrushedShape(CANOPY, {
+      tones: ['#b4443c', '#ec7c68', PEACH[2]],
+      shadeWidth: 24,
       pattern: [
-        strokePath(
-          clipLines(
-            joinRange(14, (index) => `M${index * 28 - 230},-120l110,130M${index * 28 - 130},-120l-110,130`),
-            basket,
-          ),
-          WOOD[0],
-          { width: 4 },
+        fillPath(mirrorPath('M68,10Q136,44 204,6C190,140 100,226 0,240C44,190 66,100 68,10Z'), CREAM),
+        ...drawFlorets(
+          [
+            [-262, 70],
+            [-200, 150],
+            [0, 76],
+            [0, 160],
+            [262, 70],
+            [200, 150],
+          ],
+          { radius: 21, color: CREAM, centerColor: YOLK[1] },
         ),
       ],
     }),
-    strokePath('M-120,-108H120M-96,0H96', WOOD[2], { width: 17 }),
+    strokePath('M-340,0h1M-204,6h1M-68,10h1M68,10h1M204,6h1M340,0h1', WOOD[0], { width: 15 }),
   );
-}
-
-export const drawDuckFamily = (): SceneNode[] => [
-  drawMother(),
-  drawBasket(),
-  ...[
-    { x: 536, y: 1300, scale: 0.85 },
-    { x: 430, y: 1452, scale: 0.92 },
-    { x: 586, y: 1456, scale: 0.9 },
-  ].map(drawDuckling),
-];

@@ -1,14 +1,16 @@
 import {
+  createDrift,
   createDryBrush,
   createGroup,
+  createHeart,
   drawCloudBank,
   drawDaisy,
   drawFlorets,
-  drawFlutteringButterfly,
   drawLeaves,
   drawPaintedBand,
   drawSpike,
   fillPath,
+  mapRange,
   scatterPoints,
   stampPath,
   strokePath,
@@ -18,55 +20,79 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { drawDuckFamily } from './ducks';
-import { drawLaundry } from './laundry';
-import { BLUE, CREAM, PEACH, SAGE, SKY, YOLK } from './palette';
+import { drawUmbrellaBoat } from './ducks';
+import { BLUE, CREAM, PEACH, SAGE, SKY, WOOD, YOLK } from './palette';
 import { drawQuilt } from './quilt';
 
-function drawMeadow(): SceneChild[] {
-  const ground = 'M150,1180H930V1470H150Z';
-  return [
-    drawPaintedBand('M-20,600Q540,540 1100,590', { color: '#bcdcea' }),
-    drawPaintedBand('M-20,800Q540,840 1100,780', { color: '#9ccae2' }),
-    createGroup(
-      { oscillate: { x: 16 } },
-      drawCloudBank('M100,960Q220,920 340,990', { count: 5, radius: 60, tones: [SKY, CREAM, '#ffffff'] }),
-      drawCloudBank('M780,970Q880,900 1000,920', { count: 6, radius: 54, tones: [SKY, CREAM, '#ffffff'] }),
-    ),
-    drawPaintedBand('M-20,1010C300,960 600,1080 1100,950', { color: SAGE[2], markCount: 12 }),
-    drawCloudBank('M100,1090Q540,1170 980,1060', { count: 13, radius: 62, tones: ['#376c54', SAGE[0], SAGE[1]] }),
-    drawLeaves(
-      scatterPoints('M140,1050Q540,1130 940,1030V1150H140Z', { count: 60, minDistance: 26 }).map(([x, y]) => ({
-        x,
-        y,
-        rotation: -90 + Math.sin(x) * 70,
-        scale: 0.42,
-      })),
-      { tones: ['#376c54', '#62986c', SAGE[2]], width: 30 },
-    ),
-    drawPaintedBand('M-20,1160Q540,1190 1100,1150', { color: SAGE[1], markCount: 20 }),
-    fillPath(createDryBrush('M200,1340H900M340,1456H680', { spread: 30, count: 16, length: 150, width: 9 }), SAGE[0]),
-    strokePath(
-      stampPath('M-10,-14L-3,0L0,-20L4,0L12,-14', scatterPoints(ground, { count: 36, minDistance: 56 }), {
-        rotationError: 10,
-      }),
-      SAGE[2],
-      { width: 3 },
-    ),
-    drawFlorets(scatterPoints('M150,1060H930V1140H150Z', { count: 16, minDistance: 44 }), {
-      radius: 12,
-      color: PEACH[2],
-      centerColor: PEACH[0],
-    }),
-  ];
-}
+const POND: Tones = ['#3c8c9c', '#62b4b8', '#c8ecdc'];
 
-function drawButterfly(placement: Placement, tones: Tones): SceneNode {
-  return createGroup(
-    { ...placement, enter: { delay: 70, scale: 0 }, oscillate: { x: 12, y: 16, cycles: 2 } },
-    drawFlutteringButterfly(tones),
+const drawPond = (): SceneChild[] => [
+  drawPaintedBand('M-20,600Q540,540 1100,590', { color: '#bcdcea', markCount: 20 }),
+  drawPaintedBand('M-20,780Q540,820 1100,760', { color: '#94c4e0', markCount: 20 }),
+  drawCloudBank('M100,1040Q540,1130 980,1030', { count: 11, radius: 80, tones: ['#2c5c48', SAGE[0], SAGE[1]] }),
+  drawFlorets(scatterPoints('M150,1020Q540,1110 930,1010V1110H150Z', { count: 26, minDistance: 40 }), {
+    radius: 13,
+    color: PEACH[2],
+    centerColor: PEACH[0],
+  }),
+  drawPaintedBand('M-20,1130H1100', { color: POND[0], markCount: 12 }),
+];
+
+const drawNearWater = (): SceneChild[] => [
+  createGroup(
+    {
+      timeline: {
+        keyframes: [
+          { frame: 0, x: 0, easing: 'linear' },
+          { frame: 240, x: -180 },
+        ],
+        playsInIntro: true,
+      },
+    },
+    fillPath(`M0,1340${'q45,34 90,0'.repeat(14)}V1500H0Z`, POND[1]),
+    strokePath(`M0,1340${'q45,34 90,0'.repeat(14)}`, POND[2], { width: 9 }),
+  ),
+  fillPath(createDryBrush('M260,1400H820M340,1446H760', { spread: 30, count: 10, length: 150, width: 7 }), POND[2]),
+];
+
+const drawRain = (): SceneNode[] =>
+  mapRange(3, (index) =>
+    createGroup(
+      {
+        timeline: {
+          keyframes: createDrift({ y: 110, duration: 120 }),
+          cycles: 2,
+          delay: index * 40 + 20,
+          playsInIntro: true,
+        },
+      },
+      fillPath(
+        stampPath(
+          index === 1 ? createHeart({ radius: 17 }) : 'M0,-22C20,4 14,16 0,16C-14,16 -20,4 0,-22Z',
+          scatterPoints('M170,550H440V740H170ZM700,550H910V740H700Z', { count: 7, minDistance: 90, seed: index }),
+          { rotationError: 8 },
+        ),
+        [CREAM, PEACH[0], BLUE[0]][index],
+      ),
+    ),
   );
-}
+
+const drawReeds = (side: number): SceneNode =>
+  createGroup(
+    {
+      x: 540 - side * 400,
+      y: 1200,
+      scaleX: side,
+      enter: { delay: 8, scale: 0 },
+      oscillate: { rotation: 1.5, phase: side / 4 },
+    },
+    drawLeaves(
+      [-88, -80, -70].map((rotation, index) => ({ rotation, scale: 3.9 - index * 0.7 })),
+      { tones: ['#2c5c48', SAGE[0], SAGE[2]], width: 6 },
+    ),
+    strokePath('M10,0Q10,-220 40,-430', SAGE[0], { width: 6 }),
+    strokePath('M28,-330L37,-400', WOOD[0], { width: 24 }),
+  );
 
 function drawDaisyClump(placement: Placement): SceneNode {
   const daisy = drawDaisy({ petalColor: CREAM, centerColor: YOLK[1], shadeColor: YOLK[0] });
@@ -84,21 +110,21 @@ function drawDaisyClump(placement: Placement): SceneNode {
 
 export const design: DesignSource = {
   occasionId: 'baby-shower',
-  name: 'Nearly hatched',
+  name: 'Little ducks',
   description:
-    'Tiny clothes dry on a line inside a patchwork quilt, while a duck and her ducklings watch an egg hatch in the laundry basket.',
+    'Three ducklings sail an upturned umbrella through a shower of raindrops and hearts, inside a patchwork quilt.',
   titleColor: '#2f5486',
   accentColor: '#a04434',
   backgroundColor: SKY,
-  focusY: 900,
+  focusY: 1070,
   drawScene: () => [
-    drawMeadow(),
-    drawLaundry(),
-    drawDuckFamily(),
-    drawButterfly({ x: 820, y: 850, rotation: -20, scale: 0.6 }, PEACH),
-    drawButterfly({ x: 290, y: 840, rotation: 24, scale: 0.5 }, YOLK),
-    drawDaisyClump({ x: 160, y: 1486 }),
-    drawDaisyClump({ x: 930, y: 1490, scaleX: -1, scale: 0.85 }),
+    drawPond(),
+    drawRain(),
+    [1, -1].map(drawReeds),
+    drawUmbrellaBoat(),
+    drawNearWater(),
+    drawDaisyClump({ x: 160, y: 1486, scale: 1.15 }),
+    drawDaisyClump({ x: 930, y: 1490, scaleX: -1 }),
     drawQuilt(),
   ],
 };
