@@ -1,7 +1,7 @@
 import {
-  createDots,
   createGroup,
   createRandom,
+  drawRoundFruit,
   drawShadedShape,
   fillPath,
   intersectPaths,
@@ -32,7 +32,7 @@ function drawVineLeaves(placements: Placement[], [dark, base, light]: Tones): Sc
 }
 
 /** The bunch hangs from the origin. */
-export function drawGrapes(placement: Placement, [dark, base, light]: Tones): SceneNode {
+export function drawGrapes(placement: Placement, tones: Tones): SceneNode {
   const random = createRandom(placement);
   const berries = [3, 4, 3, 3, 2, 1].flatMap((count, row) =>
     mapRange(count, (column): Point => [
@@ -40,19 +40,13 @@ export function drawGrapes(placement: Placement, [dark, base, light]: Tones): Sc
       26 + row * 31 + random.getJitter(4),
     ]),
   );
-  const createBerries = (offset: number): string => createDots(berries.map(([x, y]) => [x - offset, y - offset]));
-  return createGroup(
-    placement,
-    strokePath(createBerries(0), dark, { width: 44 }),
-    strokePath(createBerries(3), base, { width: 32 }),
-    strokePath(createBerries(8), light, { width: 8 }),
-  );
+  return createGroup(placement, drawRoundFruit(berries, { tones, diameters: [44, 32, 8], offsets: [3, 8] }));
 }
 
 export function drawVine(side: 1 | -1): SceneNode {
   const stem =
     side === 1 ? 'M10,660C70,480 20,300 90,160S300,40 500,30' : 'M20,560C60,440 20,280 100,150S300,60 460,10';
-  const leaves = samplePath(stem, { count: 12 }).map(({ x, y, angle, index }) => ({
+  const leaves = samplePath(stem, { count: 11 }).map(({ x, y, angle, index }) => ({
     x,
     y,
     rotation: angle + (index % 2 ? 150 : 40) + side * 10,

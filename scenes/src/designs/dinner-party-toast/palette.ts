@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const OXBLOOD = '#430f26';
 export const CREAM = '#fff0d8';
@@ -12,5 +12,3 @@ export const SAGE: Tones = ['#4c7854', '#7ca068', '#d4e0a8'];
 export const BLUSH: Tones = ['#d0586c', '#f09898', '#fdd4c4'];
 export const CORAL: Tones = ['#a82834', '#dc5040', '#f89870'];
 export const TEAL: Tones = ['#0e4450', '#1a6870', '#5ca8a0'];
-export const LIGHT_SKIN: Tones = ['#d08c68', '#f0b890', '#fcd8b8'];
-export const DARK_SKIN: Tones = ['#5c301e', '#8c5234', '#b87850'];

@@ -4,46 +4,68 @@ import {
   createDrift,
   createDryBrush,
   createGroup,
+  createPolygon,
+  createPopIn,
   createWobble,
   drawFlame,
   drawFlorets,
+  drawLeaves,
   drawPeony,
   drawRose,
   drawShadedShape,
   drawSprig,
   fillPath,
-  intersectPaths,
-  joinRange,
+  mapRange,
   mirrorPath,
   strokePath,
+  toPoint,
+  type Placement,
   type SceneNode,
 } from '../../kit';
+import { getTablePlacement } from './toast';
 import { drawFig, drawGrapes, drawPear } from './harvest';
 import { BLUSH, CORAL, CREAM, GOLD, GRAPE, SAGE, TEAL, VINE } from './palette';
 
-export function drawCloth(): SceneNode[] {
-  const cloth = 'M0,1330Q540,1310 1080,1330V1620H0Z';
-  return [
-    fillPath(cloth, '#f6dfc0'),
-    fillPath(createDryBrush('M-40,1490H1120', { spread: 190, count: 50, length: 240, width: 6 }), '#e8c49c'),
-    fillPath(
-      intersectPaths(
-        joinRange(15, (index) => `M${540 + (index - 7) * 84 - 12},1300h24L${540 + (index - 7) * 130 + 20},1630h-40Z`),
-        cloth,
-      ),
-      BLUSH[1],
-      { opacity: 0.6 },
-    ),
-    fillPath(createDryBrush('M330,1540H780', { spread: 40, count: 26, length: 200, width: 11 }), '#c89470'),
+function createTableStrip(fromOffset: number, toOffset: number): string {
+  const corners = [
+    getTablePlacement(0.29, fromOffset),
+    getTablePlacement(0.29, toOffset),
+    getTablePlacement(1.01, toOffset),
+    getTablePlacement(1.01, fromOffset),
   ];
+  return createPolygon(corners.map(toPoint));
 }
 
-export function drawTaper(x: number, height: number): SceneNode {
+export const drawCloth = (): SceneNode[] => [
+  fillPath('M360,1010H720L1170,1630H-90Z', '#c89878'),
+  fillPath(createTableStrip(-1, 1), CREAM),
+  fillPath(
+    createDryBrush('M400,1130H680M260,1300H820M120,1520H960', { spread: 70, count: 14, length: 150, width: 5 }),
+    '#f0d4b0',
+  ),
+  fillPath(createTableStrip(-0.27, 0.27), BLUSH[1]),
+  fillPath(createTableStrip(-0.24, -0.21) + createTableStrip(0.21, 0.24), CORAL[1]),
+];
+
+export const drawCenterpiece = (): SceneNode =>
+  createGroup(
+    { x: 540, y: 1250, scale: 0.9, enter: createPopIn(30) },
+    drawLeaves(
+      mapRange(11, (index) => ({ y: -20, rotation: index * 24 - 210, scale: index % 2 ? 1.3 : 1.05 })),
+      { tones: VINE, width: 18 },
+    ),
+    createGroup({ y: -70, scale: 0.56 }, drawPeony({ tones: BLUSH, centerColor: GOLD[2] })),
+    createGroup({ x: -46, y: -6, scale: 0.46 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
+    createGroup({ x: 44, y: -4, scale: 0.44 }, drawRose({ tones: GOLD, centerColor: CORAL[0] })),
+  );
+
+export function drawTaper(placement: Placement & { x: number }, height: number): SceneNode {
+  const { x } = placement;
   const holder =
     'M-26,-130H26Q26,-106 9,-100Q24,-82 9,-66V-36Q16,-16 52,-8V4H-52V-8Q-16,-16 -9,-36V-66Q-24,-82 -9,-100Q-26,-106 -26,-130Z';
   return createGroup(
-    { x, y: 1420 },
-    drawShadedShape(`M-15,-128L-10,${-height}H10L15,-128Z`, { tones: BLUSH, shadeWidth: 7 }),
+    placement,
+    drawShadedShape(`M-15,-128L-10,${-height}H10L15,-128Z`, { tones: TEAL, shadeWidth: 7 }),
     drawShadedShape(holder, { tones: GOLD, shadeWidth: 8 }),
     createGroup(
       {
@@ -76,7 +98,7 @@ export function drawRoast(): SceneNode {
     ),
   );
   return createGroup(
-    { x: 540, y: 1530, scale: 1.1, enter: { delay: 16, duration: 40, scale: 0, easing: 'overshoot' } },
+    { x: 540, y: 1550, scale: 0.98, enter: createPopIn(16) },
     steam,
     strokePath(mirrorPath('M160,-104h44v22h-44'), TEAL[0], { width: 13 }),
     drawShadedShape(pot, { tones: TEAL, shadeWidth: 24, highlight: 'M-146,-110L-136,-20' }),
@@ -113,11 +135,11 @@ export function drawCornerArrangements(): SceneNode {
       'M1080,1600Q1070,1460 1030,1380',
       'M980,1640Q820,1580 690,1616',
     ]),
-    drawPear({ x: 250, y: 1560, rotation: 10 }),
-    createGroup({ x: 80, y: 1500, scale: 1.05, rotation: 16 }, drawPeony({ tones: BLUSH, centerColor: GOLD[2] })),
-    createGroup({ x: 170, y: 1600, scale: 0.7 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
-    drawGrapes({ x: 960, y: 1480, rotation: 70 }, GRAPE),
-    createGroup({ x: 1010, y: 1540, scale: 0.95 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
-    drawFig({ x: 860, y: 1610, rotation: -14 }),
+    drawPear({ x: 270, y: 1620, rotation: 10 }),
+    createGroup({ x: 50, y: 1560, scale: 1.05, rotation: 16 }, drawPeony({ tones: BLUSH, centerColor: GOLD[2] })),
+    createGroup({ x: 170, y: 1620, scale: 0.7 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
+    drawGrapes({ x: 980, y: 1540, rotation: 70 }, GRAPE),
+    createGroup({ x: 1030, y: 1570, scale: 0.95 }, drawRose({ tones: CORAL, centerColor: GOLD[2] })),
+    drawFig({ x: 830, y: 1630, rotation: -14 }),
   );
 }

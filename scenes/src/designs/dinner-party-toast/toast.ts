@@ -1,126 +1,97 @@
 import {
   brushPath,
-  createBurst,
-  createCrescent,
+  createDots,
   createEllipse,
   createGroup,
+  createPopIn,
+  createPoseHold,
   createStripes,
-  createWobble,
-  drawFlorets,
   drawShadedShape,
   fillPath,
-  getPolarPoint,
-  intersectPaths,
-  joinRange,
-  scatterPoints,
+  samplePath,
   strokePath,
-  transformPath,
-  type Keyframe,
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { CORAL, CREAM, DARK_SKIN, GOLD, LIGHT_SKIN, RED_WINE, TEAL, WHITE_WINE } from './palette';
+import { GOLD, RED_WINE, TEAL, WHITE_WINE } from './palette';
 
-export const CLINK_FRAME = 70;
-const BOWL = 'M-72,-330C-104,-250 -116,-130 -8,-96H8C116,-130 104,-250 72,-330Z';
+const CLINK_FRAME = 90;
+const BOWL = 'M-50,-290C-74,-230 -80,-146 -6,-122H6C80,-146 74,-230 50,-290Z';
+/** Scale of each row of seats; 1 is the front edge of the canvas. */
+const SEAT_DEPTHS = [0.37, 0.52, 0.76];
 
-/** The origin is where the hand holds the stem. */
-function drawGlass(wine: Tones): SceneNode[] {
-  const liquid = intersectPaths('M-130,-212L130,-250V-60H-130Z', transformPath(BOWL, { scale: 0.92, y: -16 }));
+/** One-point perspective. `offset` runs from -1 to 1 across the table. */
+export const getTablePlacement = (depth: number, offset = 0): { x: number; y: number; scale: number } => ({
+  x: 540 + offset * depth * 620,
+  y: 760 + depth * 860,
+  scale: depth,
+});
+
+/** The origin is the centre of the foot. */
+const drawGlass = (wine: Tones): SceneNode[] => [
+  fillPath(BOWL, '#ffffff', { opacity: 0.55 }),
+  ...drawShadedShape('M-60,-216H60C60,-170 44,-140 0,-129C-44,-140 -60,-170 -60,-216Z', {
+    tones: wine,
+    shadeWidth: 12,
+  }),
+  fillPath(createEllipse({ y: -216, radius: 60, radiusY: 11 }), wine[2]),
+  strokePath(`${BOWL}M0,-122V-8`, GOLD[0], { width: 6 }),
+  fillPath('M0,-26Q6,-10 52,0Q0,20 -52,0Q-6,-10 0,-26Z', GOLD[0]),
+  brushPath('M-40,-270Q-56,-200 -34,-160', '#ffffff', { width: 11 }),
+];
+
+const drawPlate = (): SceneNode[] => [
+  fillPath(createEllipse({ radius: 160, radiusY: 72 }), TEAL[1]),
+  strokePath(createDots(samplePath(createEllipse({ radius: 140, radiusY: 61 }), { count: 22 })), GOLD[2], { width: 9 }),
+  fillPath(createEllipse({ radius: 116, radiusY: 48 }), '#ffffff'),
+  strokePath(createEllipse({ y: 4, radius: 74, radiusY: 28 }), GOLD[1], { width: 6 }),
+];
+
+function drawChair(): SceneNode[] {
+  const back = 'M0,120V-150C0,-330 130,-300 130,-130V180';
+  const cane = 'M0,-40V-150C0,-330 130,-300 130,-130V0Z';
   return [
-    fillPath(BOWL, CREAM, { opacity: 0.5 }),
-    ...drawShadedShape(liquid, { tones: wine, shadeWidth: 16 }),
+    fillPath(cane, GOLD[0]),
+    fillPath([40, -40].map((rotation) => createStripes(cane, { width: 5, gap: 16, rotation })).join(''), GOLD[1]),
+    strokePath(`${back}M0,-40L130,0`, '#c8642c', { width: 20 }),
+  ];
+}
+
+/** Calls `drawSeat` for every seat, from the back row to the front. `side` is 1 on the right. */
+const mapSeats = (drawSeat: (depth: number, side: number, row: number) => SceneNode): SceneNode[] =>
+  SEAT_DEPTHS.flatMap((depth, row) => [1, -1].map((side) => drawSeat(depth, side, row)));
+
+export const drawChairs = (): SceneNode[] =>
+  mapSeats((depth, side) =>
+    createGroup({ ...getTablePlacement(depth, side * 1.02), scaleX: side * 1.6, scaleY: 1.1 }, drawChair()),
+  );
+
+export const drawPlates = (): SceneNode[] =>
+  mapSeats((depth, side, row) =>
     createGroup(
-      {
-        y: -231,
-        rotation: -8,
-        timeline: { keyframes: createWobble({ startFrame: CLINK_FRAME, duration: 80, rotation: 7 }) },
-      },
-      fillPath(createEllipse({ radius: 84, radiusY: 15 }), wine[2]),
+      { ...getTablePlacement(depth, side * 0.72), scaleX: side, enter: createPopIn(14 + row * 10) },
+      drawPlate(),
     ),
-    strokePath(BOWL.replace(/Z$/, '') + createEllipse({ y: -330, radius: 72, radiusY: 11 }), CREAM, { width: 5 }),
-    brushPath('M-60,-296Q-86,-200 -52,-146', '#ffffff', { width: 12, opacity: 0.85 }),
-    fillPath('M-20,-100Q-6,-86 -5,-50V86Q-8,106 -66,116Q0,134 66,116Q8,106 5,86V-50Q6,-86 20,-100Z', CREAM),
-  ];
-}
-
-/** A hand around the stem at the origin; the arm leaves to the lower left. */
-function drawHand([dark, base, light]: Tones): { back: SceneNode[]; front: SceneNode[] } {
-  const palm = 'M-300,150L-136,20C-120,-20 -90,-52 -50,-58L-20,-30L-24,60C-50,84 -80,84 -104,88L-260,250Z';
-  const fingers = ['M-64,-34Q-20,-54 22,-34', 'M-62,-4Q-16,-22 26,-4', 'M-60,26Q-20,10 20,26', 'M-60,54Q-30,42 4,54'];
-  return {
-    back: [
-      strokePath('M-84,-20Q-50,-76 -4,-72', dark, { width: 30 }),
-      fillPath(palm, base),
-      fillPath(createCrescent(palm, { x: -6, y: -16 }), dark, { opacity: 0.6 }),
-    ],
-    front: [
-      strokePath(fingers.join(''), base, { width: 30 }),
-      brushPath('M-40,-24Q-6,-32 32,-18M-40,6Q-6,-2 30,12M-40,36Q-14,30 16,42', dark, { width: 4.5 }),
-      brushPath('M-126,24Q-108,-22 -66,-42', light, { width: 8 }),
-    ],
-  };
-}
-
-function drawSleeve(tones: Tones, drawPattern: (outline: string) => SceneNode[]): SceneNode[] {
-  const outline = 'M-176,34C-260,60 -380,130 -560,250L-470,440C-330,340 -200,230 -124,124Z';
-  return [
-    ...drawShadedShape(outline, { tones, shadeWidth: 22 }),
-    ...drawPattern(outline),
-    fillPath('M-158,20Q-126,58 -106,110L-132,140Q-152,80 -188,38Z', CREAM),
-    strokePath('M-132,106h1', GOLD[0], { width: 11 }),
-  ];
-}
-
-function drawArm(side: 1 | -1, { skin, wine, sleeve }: { skin: Tones; wine: Tones; sleeve: SceneNode[] }): SceneNode {
-  const { back, front } = drawHand(skin);
-  const keyframes: Keyframe[] = [
-    { frame: 0, x: -6, y: 0, rotation: -2 },
-    { frame: 44, x: -50, y: 20, rotation: -7, easing: 'in' },
-    { frame: CLINK_FRAME, x: 8, y: -14, rotation: 0 },
-    { frame: 86, x: 6, y: -18, rotation: 0 },
-    { frame: 116, x: -26, y: -40, rotation: -4 },
-    { frame: 180, x: -26, y: -40, rotation: -4 },
-    { frame: 240, x: -6, y: 0, rotation: -2 },
-  ];
-  return createGroup(
-    {
-      x: 540 - side * 166,
-      y: 1050,
-      scale: 1.16,
-      scaleX: side,
-      enter: { delay: 30, duration: 70, x: -560, y: 200, fade: false },
-      timeline: { keyframes },
-    },
-    createGroup({ rotation: 11 }, back, sleeve, drawGlass(wine), front),
   );
-}
 
-export function drawToast(): SceneNode[] {
-  const striped = drawSleeve(TEAL, (outline) => [
-    fillPath(createStripes(outline, { width: 6, gap: 24, rotation: 56 }), TEAL[2]),
-  ]);
-  const floral = drawSleeve(GOLD, (outline) =>
-    drawFlorets(scatterPoints(transformPath(outline, { scale: 0.8, x: -64, y: 38 }), { count: 14, minDistance: 48 }), {
-      radius: 18,
-      color: CREAM,
-      centerColor: CORAL[0],
-    }),
-  );
-  return [
-    drawArm(1, { skin: DARK_SKIN, wine: RED_WINE, sleeve: floral }),
-    drawArm(-1, { skin: LIGHT_SKIN, wine: WHITE_WINE, sleeve: striped }),
+/** The glasses of each row rise and meet above the table. */
+export const drawGlasses = (): SceneNode[] =>
+  mapSeats((depth, side, row) =>
     createGroup(
-      { x: 540, y: 652, timeline: { keyframes: createBurst({ startFrame: CLINK_FRAME - 2, duration: 60 }) } },
-      brushPath(
-        joinRange(
-          5,
-          (index) =>
-            `M${getPolarPoint(64, index * 28 - 146)}L${getPolarPoint(index % 2 ? 120 : 150, index * 28 - 146)}`,
-        ),
-        CREAM,
-        { width: 11 },
+      { ...getTablePlacement(depth * 0.94, side * 0.38), scaleX: side, enter: createPopIn(40 + row * 10) },
+      createGroup(
+        {
+          timeline: {
+            keyframes: createPoseHold({
+              startFrame: CLINK_FRAME - 50 - row * 8,
+              duration: 150,
+              x: -110,
+              y: -330,
+              rotation: -14,
+            }),
+          },
+        },
+        drawGlass((row + (side + 1) / 2) % 2 ? RED_WINE : WHITE_WINE),
       ),
     ),
-  ];
-}
+  );
