@@ -5,7 +5,6 @@ import {
   createTaper,
   drawBrushedShape,
   drawCloudBank,
-  drawConfettiPieces,
   drawLeaves,
   drawPaintedBand,
   fillPath,
@@ -16,8 +15,7 @@ import {
   strokePath,
   type SceneNode,
 } from '../../kit';
-import { BRICK, COPPER, CREAM, NAVY, RED, STONE, TREE } from './palette';
-import { TASSEL_GOLD } from '../graduation-shared/mortarboard';
+import { BRICK, COPPER, CREAM, NAVY, STONE, TREE } from './palette';
 
 function drawTree(spine: string): SceneNode[] {
   const leaves = scatterPoints(createTaper(spine, { startWidth: 170, endWidth: 190 }), {
@@ -59,7 +57,7 @@ export function drawCampus(): SceneNode {
   ]);
   const columns = mapRange(6, (index) => ({ x: 390 + index * 60 }));
   return createGroup(
-    { y: -10, enter: { delay: 0, y: 300, fade: false } },
+    { y: 170, enter: { delay: 0, y: 300, fade: false } },
     drawDome(),
     fillPath('M110,1140H970V1400H110Z', BRICK[1]),
     strokePath(
@@ -82,11 +80,8 @@ export function drawCampus(): SceneNode {
     drawTree('M0,1030Q50,1200 40,1380'),
     drawTree('M1084,990Q1030,1200 1040,1380'),
     drawCloudBank('M60,1370H1020', { count: 17, radius: 44, tones: TREE }),
-    drawPaintedBand('M-20,1390H1100', { color: TREE[2], bottom: 1640, markCount: 0 }),
-    fillPath(
-      joinRange(6, (index) => `M${index * 180},1392h90L${index * 280 - 110},1640h-140Z`),
-      '#7cb464',
-    ),
-    drawConfettiPieces('M0,1400H1080V1620H0Z', { colors: [CREAM, RED, TASSEL_GOLD[1]], count: 40 }),
+    drawPaintedBand('M-20,1390H1100', { color: TREE[1], markCount: 0 }),
+    fillPath('M470,1340H610L720,1470H360Z', STONE[0]),
+    strokePath('M466,1346H614M450,1366H630M434,1388H646', CREAM, { width: 11, cap: 'butt' }),
   );
 }

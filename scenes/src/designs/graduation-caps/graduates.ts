@@ -1,127 +1,90 @@
 import {
   brushPath,
-  createEllipse,
   createGroup,
-  createScallop,
+  createTaper,
+  drawBrushedShape,
   drawShadedShape,
   fillPath,
-  mixColors,
   strokePath,
+  unitePaths,
   type Keyframe,
   type Placement,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { COBALT, CREAM, NAVY, RED } from './palette';
+import { COBALT, NAVY, RED } from './palette';
 import { drawDiploma, TASSEL_GOLD } from '../graduation-shared/mortarboard';
 
 export const TOSS_FRAME = 70;
 
-type Hairstyle = 'curls' | 'bun' | 'long' | 'short';
+const SKINS: Tones[] = [
+  ['#d89068', '#f6c4a0', '#ffe0c8'],
+  ['#5c301e', '#8c5434', '#b87850'],
+  ['#a86838', '#d4945c', '#f0bc88'],
+];
+const PALM = 'M-30,60C-26,0 -48,-40 -44,-92L40,-102C48,-56 26,-10 30,60Z';
+const SLEEVE = 'M-64,60Q10,110 96,84C120,220 104,420 90,760H-90C-70,420 -76,220 -64,60Z';
 
-interface Graduate extends Placement {
+interface Arm extends Placement {
   gown: Tones;
-  skinColor: string;
-  hairColor: string;
-  hairstyle: Hairstyle;
+  skin: Tones;
   holdsDiploma?: boolean;
 }
 
-const HAIR_OUTLINES: Record<Hairstyle, string> = {
-  curls: createScallop({ y: -84, radius: 76, lobeCount: 13, depth: 0.13 }),
-  bun: createEllipse({ y: -76, radius: 56, radiusY: 58 }) + createEllipse({ y: -146, radius: 28 }),
-  long: 'M-56,-76C-56,-160 56,-160 56,-76C56,-30 80,10 60,50Q0,70 -60,50C-80,10 -56,-30 -56,-76Z',
-  short: 'M-52,-70C-66,-160 66,-160 52,-70Q40,-26 0,-28Q-40,-26 -52,-70Z',
-};
+/** From back to front. Each placement is that of the wrist. */
+const ARMS: Arm[] = [
+  { x: 90, y: 1300, rotation: 6, scale: 0.86, gown: COBALT, skin: SKINS[2] },
+  { x: 1000, y: 1320, rotation: -4, scale: 0.86, scaleX: -1, gown: COBALT, skin: SKINS[0] },
 
-const GRADUATES: Graduate[] = [
-  {
-    x: 130,
-    y: 1530,
-    scale: 0.86,
-    rotation: -5,
-    gown: COBALT,
-    skinColor: '#e0a478',
-    hairColor: '#3c2420',
-    hairstyle: 'long',
-  },
-  {
-    x: 960,
-    y: 1530,
-    scale: 0.86,
-    rotation: 5,
-    gown: COBALT,
-    skinColor: '#f6ccac',
-    hairColor: '#a84824',
-    hairstyle: 'short',
-  },
-  {
-    x: 398,
-    y: 1560,
-    scale: 0.86,
-    rotation: -2,
-    gown: NAVY,
-    skinColor: '#8c5434',
-    hairColor: '#20161c',
-    hairstyle: 'curls',
-  },
-  {
-    x: 680,
-    y: 1510,
-    scale: 0.9,
-    rotation: 2,
-    gown: NAVY,
-    skinColor: '#c88858',
-    hairColor: '#5c3420',
-    hairstyle: 'bun',
-    holdsDiploma: true,
-  },
+  { x: 290, y: 1170, rotation: 12, scale: 1, gown: NAVY, skin: SKINS[1] },
+  { x: 790, y: 1090, rotation: -10, scale: 1, scaleX: -1, gown: NAVY, skin: SKINS[2], holdsDiploma: true },
 ];
 
-function drawArm(side: 1 | -1, { gown, skinColor, holdsDiploma }: Graduate): SceneNode {
-  const keyframes: Keyframe[] = [
-    { frame: TOSS_FRAME - 40, rotation: 0 },
-    { frame: TOSS_FRAME, rotation: 26, easing: 'overshoot' },
-    { frame: TOSS_FRAME + 26, rotation: 0 },
+function drawOpenHand(skin: Tones): SceneNode[] {
+  const fingers = [
+    'M-32,-80Q-44,-116 -62,-146',
+    'M-14,-88Q-18,-140 -28,-182',
+    'M8,-92Q10,-146 8,-196',
+    'M28,-88Q38,-136 44,-180',
+  ].map((spine) => createTaper(spine, { startWidth: 25, endWidth: 19 }));
+  const thumb = createTaper('M16,-28Q60,-46 82,-94', { startWidth: 40, endWidth: 20 });
+  return [
+    ...drawShadedShape(unitePaths(PALM + fingers.join('') + thumb), { tones: skin, shadeWidth: 5 }),
+    brushPath('M-28,-72Q0,-70 20,-84M28,-64Q2,-48 6,-16', skin[0], { width: 4 }),
   ];
-  const isHolding = holdsDiploma === true && side === -1;
+}
+
+const drawHandWithDiploma = (skin: Tones): SceneChild[] => [
+  drawShadedShape(PALM, { tones: skin, shadeWidth: 5 }),
+  createGroup({ x: -50, y: -66, rotation: -20, scale: 0.95 }, drawDiploma(RED)),
+  ...[skin[0], skin[1]].map((color, index) =>
+    strokePath('M-36,-92l8,44M-14,-102l8,48M8,-108l8,46M30,-112l6,40', color, { width: 25 - index * 5 }),
+  ),
+  drawShadedShape(createTaper('M40,-20Q44,-56 4,-52', { startWidth: 32, endWidth: 21 }), {
+    tones: skin,
+    shadeWidth: 4,
+  }),
+];
+
+function drawArm({ gown, skin, holdsDiploma, ...placement }: Arm, index: number): SceneNode {
+  const keyframes: Keyframe[] = [
+    { frame: TOSS_FRAME - 44, y: 0 },
+    { frame: TOSS_FRAME + index * 2, y: 150, easing: 'overshoot' },
+    { frame: TOSS_FRAME + 34, y: 0 },
+  ];
   return createGroup(
-    { x: side * 62, y: 40, scaleX: side, rotation: side * 10, timeline: { keyframes } },
-    isHolding ? createGroup({ y: -250, rotation: 30, scale: 0.56 }, drawDiploma(RED)) : [],
-    strokePath(`M0,-120V-226${isHolding ? '' : 'M0,-232v-6'}`, skinColor, { width: 32 }),
-    strokePath(
-      isHolding
-        ? 'M-14,-230v-12M0,-232v-16M13,-232v-20'
-        : 'M-12,-228l-20,-18M-10,-240l-8,-36M0,-244v-38M8,-242l8,-34M12,-234l16,-26',
-      skinColor,
-      { width: 12 },
-    ),
-    drawShadedShape('M-36,20L-24,-172Q14,-172 52,-142Q44,-40 34,50Z', {
-      tones: gown,
-      shadeWidth: 16,
-      highlight: 'M-14,-150V-10',
-    }),
+    {
+      ...placement,
+      enter: { delay: 10 + index * 4, duration: 40, y: 700, fade: false, easing: 'overshoot' },
+      timeline: { keyframes },
+    },
+    fillPath('M-64,60Q20,130 96,84Q10,20 -64,60Z', gown[0]),
+    createGroup({ x: 10, y: 44, scaleX: 1.12 }, holdsDiploma ? drawHandWithDiploma(skin) : drawOpenHand(skin)),
+    drawBrushedShape(SLEEVE, { tones: gown, shadeWidth: 22 }),
+    brushPath('M-10,170Q-16,360 -30,560M40,200Q52,340 36,520', gown[0], { width: 10 }),
+    strokePath('M-62,66Q10,116 95,90M-64,96Q12,146 99,120', TASSEL_GOLD[1], { width: 11 }),
   );
 }
 
-/** Seen from behind, with the neck at the origin. */
-function drawGraduate(graduate: Graduate, index: number): SceneNode {
-  const { x, y, scale, rotation, gown, skinColor, hairColor, hairstyle } = graduate;
-  return createGroup(
-    { x, y, scale, rotation, enter: { delay: 6 + index * 4, duration: 36, y: 420, fade: false } },
-    drawArm(-1, graduate),
-    drawArm(1, graduate),
-    strokePath('M0,-50V0M-40,-64H40', skinColor, { width: 42 }),
-    drawShadedShape('M-30,-6H30Q88,6 94,70L116,280H-116L-94,70Q-88,6 -30,-6Z', { tones: gown }),
-    fillPath('M-30,-8Q0,20 30,-8L70,6Q40,76 0,100Q-40,76 -70,6Z', TASSEL_GOLD[1]),
-    strokePath('M-48,6Q-26,54 0,72Q26,54 48,6', RED, { width: 8 }),
-    fillPath(HAIR_OUTLINES[hairstyle], hairColor),
-    brushPath(
-      'M-36,-70Q-38,-112 -6,-120M-16,-60Q-20,-92 2,-104M30,-60Q38,-84 28,-108',
-      mixColors(hairColor, CREAM, 0.25),
-      { width: 6 },
-    ),
-  );
-}
-
-export const drawGraduates = (): SceneNode[] => GRADUATES.map(drawGraduate);
+export const drawRaisedArms = (): SceneNode[] => ARMS.map(drawArm);

@@ -16,7 +16,7 @@ import {
   type Tones,
 } from '../../kit';
 import { drawCampus } from './campus';
-import { drawGraduates, TOSS_FRAME } from './graduates';
+import { drawRaisedArms, TOSS_FRAME } from './graduates';
 import { BRICK, COBALT, CREAM, NAVY, RED, SKY } from './palette';
 import { drawMortarboard, drawTassel, TASSEL_GOLD } from '../graduation-shared/mortarboard';
 
@@ -26,16 +26,16 @@ const CAPS: Required<Pick<Placement, 'x' | 'y' | 'rotation' | 'scale'>>[] = [
   { x: 950, y: 96, rotation: 22, scale: 0.62 },
   { x: 96, y: 440, rotation: 20, scale: 0.42 },
   { x: 990, y: 480, rotation: -30, scale: 0.4 },
-  { x: 150, y: 850, rotation: -34, scale: 0.5 },
-  { x: 960, y: 800, rotation: 24, scale: 0.46 },
-  { x: 530, y: 668, rotation: -12, scale: 1.34 },
+  { x: 140, y: 880, rotation: -34, scale: 0.62 },
+  { x: 970, y: 820, rotation: 24, scale: 0.6 },
+  { x: 530, y: 700, rotation: -12, scale: 1.5 },
 ];
 
 function drawSky(): SceneChild[] {
-  const cloudTones: Tones = ['#f8cc88', '#fde6b4', CREAM];
+  const cloudTones: Tones = ['#f8d8a8', CREAM, '#ffffff'];
   return [
-    drawPaintedBand('M-20,380C200,660 880,660 1100,380', { color: '#a8d6f0' }),
-    drawPaintedBand('M-20,660C200,860 880,860 1100,660', { color: '#7cbce8' }),
+    drawPaintedBand('M-20,380C200,660 880,660 1100,380', { color: '#ffdc98' }),
+    drawPaintedBand('M-20,660C200,860 880,860 1100,660', { color: '#f89c58' }),
     createGroup(
       { x: 540, y: 1100, enter: { delay: 20, duration: 70, scale: 0 } },
       fillPath(
@@ -46,7 +46,7 @@ function drawSky(): SceneChild[] {
     ),
     createGroup(
       { oscillate: { x: 14 } },
-      drawCloudBank('M-40,920Q300,1160 540,1100T1120,940', { count: 13, radius: 100, tones: cloudTones }),
+      drawCloudBank('M-40,1080Q300,1320 540,1260T1120,1100', { count: 13, radius: 100, tones: cloudTones }),
     ),
   ];
 }
@@ -80,7 +80,7 @@ function drawTossedCap(placement: (typeof CAPS)[number], index: number): SceneNo
 function drawStreamers(): SceneNode[] {
   const streamers = [
     ['M20,700c90,-10 130,-90 80,-100s-30,80 50,60s60,-70 50,-100', RED],
-    ['M1090,700c-80,-10 -150,-60 -100,-86s50,60 -30,50s-70,-60 -60,-110', TASSEL_GOLD[1]],
+    ['M1090,700c-80,-10 -150,-60 -100,-86s50,60 -30,50s-70,-60 -60,-110', COBALT[1]],
     ['M270,20c30,90 130,110 130,60s-80,-10 -20,40s130,0 150,-40', TASSEL_GOLD[1]],
     ['M830,10c-20,70 -100,110 -110,66s70,-30 30,30s-110,40 -150,10', RED],
   ];
@@ -90,13 +90,12 @@ function drawStreamers(): SceneNode[] {
 export const design: DesignSource = {
   occasionId: 'graduation',
   name: 'Caps in the air',
-  description:
-    'Graduates in blue gowns throw their caps into a sky full of confetti, in front of a domed college hall.',
+  description: 'Raised arms in blue gowns throw caps into a sky full of confetti, in front of a domed college hall.',
   titleColor: NAVY[1],
   accentColor: BRICK[0],
   backgroundColor: SKY,
   isCover: true,
-  focusY: 830,
+  focusY: 850,
   drawScene: () => [
     drawSky(),
     createGroup(
@@ -114,6 +113,6 @@ export const design: DesignSource = {
       drawConfettiPieces('M0,0L-520,-420Q0,-800 520,-420Z', { colors: CONFETTI_COLORS, count: 44 }),
     ),
     CAPS.map(drawTossedCap),
-    drawGraduates(),
+    drawRaisedArms(),
   ],
 };

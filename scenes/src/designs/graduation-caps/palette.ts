@@ -1,6 +1,6 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
-export const SKY = '#d4ebf6';
+export const SKY = '#fff4d4';
 export const CREAM = '#fff8e6';
 export const NAVY: Tones = ['#16204a', '#27397a', '#5c78c0'];
 export const COBALT: Tones = ['#22408c', '#3560bc', '#7ca0e8'];
