@@ -1,51 +1,70 @@
 import {
   brushPath,
   createDots,
+  createDrift,
   createDryBrush,
   createEllipse,
   createGroup,
-  createSparkle,
+  drawPaintedBand,
+  drawRibbonBow,
   fillPath,
   joinRange,
   mapRange,
   repeatPath,
   samplePath,
+  scatterPoints,
   strokePath,
   type DesignSource,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { drawBaubles, drawBoughs, drawRibbonBow } from '../christmas-shared/ornaments';
+import { drawBaubles, drawBoughs } from '../christmas-shared/ornaments';
 import { CREAM, FIR, GOLD, LIT_FIR, PINK, RED } from '../christmas-shared/palette';
 import { drawCat, drawGift, drawTrain } from './toys';
 import { drawTree } from './tree';
 
-const WALL = '#fadbcf';
-const WALL_PATTERN = '#f4bfb4';
+const NIGHT = '#123c4c';
+
 const VELVET: Tones = ['#6e1222', '#a51f30', '#cf4446'];
-const RUG: Tones = ['#78b0ac', '#a6d2c8', CREAM];
+const RUG: Tones = ['#dcb890', '#f6e2c0', RED[1]];
 const FLOOR = '#8c4a34';
 
+function drawWindowView(): SceneChild[] {
+  const pines = [150, 215, 280, 800, 870, 935].map((x, index) => ({
+    x,
+    y: 1130 + (index % 3) * 14,
+    scale: 0.8 + (index % 2) * 0.4,
+  }));
+  return [
+    drawPaintedBand('M-20,690Q540,640 1100,690', { color: '#246078', markCount: 20 }),
+    drawPaintedBand('M-20,800Q540,760 1100,800', { color: '#4c90a8', markCount: 20 }),
+    drawPaintedBand('M-20,960Q540,930 1100,960', { color: '#94c4d0', markCount: 20 }),
+    fillPath(repeatPath('M0,-130L26,-78H14L38,-36H22L48,6H-48L-22,-36H-38L-14,-78H-26Z', pines), '#4c90a8'),
+    drawPaintedBand('M-20,1110Q540,1190 1100,1110', { color: '#eef6f8', markCount: 0 }),
+    mapRange(3, (index) =>
+      createGroup(
+        {
+          timeline: {
+            keyframes: createDrift({ x: 20 - index * 20, y: 150, vanish: 'opacity' }),
+            delay: index * 80,
+            playsInIntro: true,
+          },
+        },
+        strokePath(
+          createDots(scatterPoints('M120,540H960V1000H120Z', { count: 26, minDistance: 70, seed: index })),
+          '#ffffff',
+          { width: 7 + index * 3 },
+        ),
+      ),
+    ),
+    strokePath('M0,610H1080M0,940H1080M300,610V1280M780,610V1280', CREAM, { width: 11, cap: 'butt' }),
+  ];
+}
+
 function drawRoom(): SceneNode[] {
-  const diamonds = mapRange(81, (index) => ({ x: 100 + (index % 9) * 110, y: 10 + Math.floor(index / 9) * 160 }));
   const rug = { x: 540, y: 1500 };
   return [
-    fillPath(repeatPath('M0,-80L55,0L0,80L-55,0Z', diamonds), {
-      type: 'linear',
-      start: [0, 380],
-      end: [0, 900],
-      stops: [
-        [0, '#f9d5c9'],
-        [1, WALL_PATTERN],
-      ],
-    }),
-    fillPath(
-      repeatPath(
-        createSparkle({ radius: 15 }),
-        diamonds.filter(({ y }) => y > 560).map(({ x, y }) => ({ x: x + 55, y })),
-      ),
-      GOLD[0],
-    ),
     fillPath('M0,1270H1080V1330H0Z', CREAM),
     fillPath('M0,1322H1080V1620H0Z', FLOOR),
     fillPath(createDryBrush('M0,1350H1080M0,1400H1080', { spread: 40, count: 14, length: 160 }), '#b56c48'),
@@ -137,10 +156,11 @@ function drawGarland(): SceneNode {
   );
 }
 
-function drawScene(): SceneNode[] {
+function drawScene(): SceneChild[] {
   const curtain = drawCurtain();
   return [
-    ...drawRoom(),
+    ...drawWindowView(),
+    drawRoom(),
     createGroup({ enter: { delay: 0, duration: 70, x: 200, fade: false } }, curtain),
     createGroup({ x: 1080, scaleX: -1, enter: { delay: 0, duration: 70, x: 200, fade: false } }, curtain),
     drawTree(),
@@ -179,12 +199,12 @@ function drawScene(): SceneNode[] {
 export const design: DesignSource = {
   occasionId: 'christmas',
   name: 'Trim the tree',
-  description: 'A toy train circles a lit Christmas tree between red curtains while a ginger cat bats at a bauble.',
-  titleColor: '#9c1c2a',
-  accentColor: '#17503c',
-  backgroundColor: WALL,
+  description: 'A toy train circles a lit Christmas tree at a snowy window while a ginger cat bats at a bauble.',
+  titleColor: CREAM,
+  accentColor: GOLD[2],
+  backgroundColor: NIGHT,
   isCover: true,
-  focusY: 1040,
+  focusY: 820,
   posterFrame: 122,
   drawScene,
 };

@@ -11,6 +11,7 @@ import {
   createStar,
   createStripes,
   createWobble,
+  drawRibbonBow,
   drawShadedShape,
   fillPath,
   mapRange,
@@ -22,7 +23,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { drawBaubles, drawRibbonBow } from '../christmas-shared/ornaments';
+import { drawBaubles } from '../christmas-shared/ornaments';
 import { CREAM, FIR, GOLD, INK, LIT_FIR, PINK, RED } from '../christmas-shared/palette';
 
 const GINGER: Tones = ['#b85a22', '#e68c3a', '#fbc27c'];

@@ -2,6 +2,7 @@ import {
   createDots,
   createDryBrush,
   createGroup,
+  createPopIn,
   createRandom,
   createStar,
   fillPath,
@@ -18,14 +19,14 @@ import {
   type SceneNode,
 } from '../../kit';
 import { drawBaubles } from '../christmas-shared/ornaments';
-import { CREAM, FIR, GOLD, PINK, RED } from '../christmas-shared/palette';
+import { CREAM, FIR, GOLD, LIT_FIR, PINK, RED } from '../christmas-shared/palette';
 
 const TIERS = [
-  { top: 1010, bottom: 1250, halfWidth: 340 },
-  { top: 900, bottom: 1116, halfWidth: 280 },
-  { top: 800, bottom: 990, halfWidth: 218 },
-  { top: 710, bottom: 874, halfWidth: 156 },
-  { top: 626, bottom: 768, halfWidth: 94 },
+  { top: 1030, bottom: 1290, halfWidth: 400 },
+  { top: 910, bottom: 1146, halfWidth: 332 },
+  { top: 800, bottom: 1006, halfWidth: 260 },
+  { top: 710, bottom: 880, halfWidth: 186 },
+  { top: 626, bottom: 768, halfWidth: 112 },
 ];
 
 function drawTier({ top, bottom, halfWidth }: (typeof TIERS)[number]): SceneNode[] {
@@ -45,7 +46,10 @@ function drawTier({ top, bottom, halfWidth }: (typeof TIERS)[number]): SceneNode
   return [
     fillPath(transformPath(outline, { y: 26 + bottom * 0.06, scale: 0.94 }), FIR[0]),
     fillPath(outline, FIR[1]),
-    fillPath(intersectPaths(createDryBrush(bristles, { spread: 34, count: 6, length: 60, width: 7 }), outline), FIR[2]),
+    fillPath(
+      intersectPaths(createDryBrush(bristles, { spread: 34, count: 6, length: 60, width: 7 }), outline),
+      LIT_FIR[1],
+    ),
   ];
 }
 
@@ -56,22 +60,28 @@ function drawDecorations(): SceneChild[] {
     'M-150,1024Q30,1106 206,1054',
     'M-270,1194Q0,1250 204,1140',
   ];
-  const lights = scatterPoints('M0,670L290,1230H-290Z', { count: 36, minDistance: 56 });
+  const lights = scatterPoints('M0,670L360,1290H-360Z', { count: 66, minDistance: 46 });
   const createPlacements = (points: Point[]): Placement[] =>
-    points.map(([x, y]) => ({ x, y, scale: 0.3 + (y - 600) / 2300 }));
+    points.map(([x, y]) => ({ x: x * 1.18, y, scale: 0.38 + (y - 600) / 2000 }));
   return [
     createGroup(
       { enter: { delay: 44, duration: 30 } },
-      strokePath(swags.map((swag, index) => createDots(samplePath(swag, { count: 11 + index * 7 }))).join(''), CREAM, {
-        width: 13,
-      }),
+      strokePath(
+        swags
+          .map((swag, index) => createDots(samplePath(transformPath(swag, { scaleX: 1.2 }), { count: 11 + index * 7 })))
+          .join(''),
+        CREAM,
+        {
+          width: 13,
+        },
+      ),
     ),
     mapRange(3, (phase) => {
       const dots = createDots(lights.filter((_, index) => index % 3 === phase));
       return createGroup(
-        { enter: { delay: 66 + phase * 10, duration: 20 }, oscillate: { opacity: 0.75, cycles: 2, phase: phase / 3 } },
+        { enter: { delay: 66 + phase * 10, duration: 20 }, oscillate: { opacity: 0.55, cycles: 2, phase: phase / 3 } },
         strokePath(dots, GOLD[1], { width: 28, opacity: 0.35 }),
-        strokePath(dots, GOLD[2], { width: 12 }),
+        strokePath(dots, GOLD[2], { width: 15 }),
       );
     }),
     createGroup(
@@ -104,7 +114,6 @@ function drawDecorations(): SceneChild[] {
           [4, 1146],
           [-228, 1124],
           [180, 986],
-          [160, 1244],
         ]),
         PINK,
       ),
@@ -113,22 +122,19 @@ function drawDecorations(): SceneChild[] {
 }
 
 export function drawTree(): SceneNode {
-  const star = createStar({ radius: 62, innerRatio: 0.5 });
+  const star = createStar({ radius: 76, innerRatio: 0.5 });
   return createGroup(
     { x: 530 },
     fillPath('M-34,1240H34V1380H-34Z', '#5a3024'),
     TIERS.map((tier, index) =>
-      createGroup(
-        { pivot: [0, tier.bottom], enter: { delay: 6 + index * 7, duration: 36, scale: 0, easing: 'overshoot' } },
-        drawTier(tier),
-      ),
+      createGroup({ pivot: [0, tier.bottom], enter: createPopIn(6 + index * 7, { duration: 36 }) }, drawTier(tier)),
     ),
     drawDecorations(),
     createGroup(
       { y: 612, enter: { delay: 76, duration: 40, scale: 0, rotation: -140 }, oscillate: { scale: 0.05, cycles: 2 } },
-      strokePath(repeatRadially('M0,50V72', { count: 5, error: 0 }), GOLD[0], { width: 5 }),
+      strokePath(repeatRadially('M0,58V84', { count: 5, error: 0 }), GOLD[2], { width: 5 }),
       fillPath(star, GOLD[1]),
-      fillPath(repeatRadially('M0,0V-62L18,-25Z', { count: 5, error: 0 }), GOLD[0]),
+      fillPath(repeatRadially('M0,0V-76L22,-31Z', { count: 5, error: 0 }), GOLD[0]),
     ),
   );
 }
