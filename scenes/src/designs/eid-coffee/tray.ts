@@ -1,21 +1,25 @@
 import {
   brushPath,
+  clipLines,
   createDots,
   createDrift,
   createEllipse,
   createGroup,
+  createPopIn,
   createPoseHold,
   createRectangle,
   createStar,
   createTrimSweep,
+  drawBrushedShape,
   drawShadedShape,
   fillPath,
+  joinRange,
   mapRange,
+  mirrorPath,
   repeatPath,
   roughenPath,
   samplePath,
   strokePath,
-  type Entrance,
   type SceneNode,
   type Tones,
 } from '../../kit';
@@ -24,7 +28,7 @@ export const BRASS: Tones = ['#a96c20', '#e2a838', '#fde6a0'];
 export const EMERALD: Tones = ['#0c5450', '#17806e', '#7cc8a4'];
 export const ROSE: Tones = ['#a82850', '#e05a72', '#fbb4b0'];
 export const CREAM = '#fff8ea';
-export const DATE: Tones = ['#42180f', '#7c3420', '#c8805a'];
+const DATE: Tones = ['#42180f', '#7c3420', '#c8805a'];
 const PASTRY: Tones = ['#c98c4c', '#efc88a', CREAM];
 const POUR_FRAME = 30;
 
@@ -34,15 +38,26 @@ function drawDallah(): SceneNode[] {
     'M-96,0C-132,-60 -110,-130 -56,-190C-34,-220 -44,-280 -66,-340H66C44,-280 34,-220 56,-190C110,-130 132,-60 96,0Q0,26 -96,0Z';
   const leaves = samplePath('M-84,-62Q0,-40 84,-62', { count: 5 }).map(({ x, y }) => ({ x, y, rotation: -x * 0.14 }));
   return [
-    strokePath('M-58,-322C-150,-370 -190,-300 -160,-230C-140,-180 -150,-130 -104,-100', BRASS[1], { width: 19 }),
+    strokePath('M-58,-322C-150,-370 -190,-300 -160,-230C-140,-180 -150,-130 -104,-100', BRASS[0], { width: 21 }),
+    strokePath('M-58,-325C-152,-373 -192,-302 -163,-230C-143,-180 -153,-130 -106,-100', BRASS[1], { width: 12 }),
     ...drawShadedShape(
       'M36,-230C60,-330 90,-392 150,-384C186,-378 204,-346 200,-312C180,-342 150,-346 130,-322C104,-290 110,-210 56,-176Z',
       { tones: BRASS, shadeWidth: 9, highlight: 'M84,-320Q110,-376 160,-368' },
     ),
-    ...drawShadedShape(body, {
+    ...drawBrushedShape(body, {
       tones: BRASS,
       shadeWidth: 26,
-      highlight: 'M-38,-310Q-14,-220 -50,-170Q-100,-110 -88,-30',
+      pattern: [
+        strokePath(
+          clipLines(
+            joinRange(7, (index) => mirrorPath(`M${index * 26 - 130},-334l90,100`)) +
+              `M-84,-176${'q12,26 24,0'.repeat(7)}`,
+            body,
+          ),
+          BRASS[0],
+          { width: 2.5 },
+        ),
+      ],
     }),
     ...drawShadedShape(
       'M-64,-340C-64,-390 -20,-392 -10,-424C-30,-440 -10,-470 0,-510C10,-470 30,-440 10,-424C20,-392 64,-390 64,-340Z',
@@ -152,7 +167,6 @@ function drawDateBowl(): SceneNode[] {
 export function drawCoffeeTray(): SceneNode[] {
   const tray = { x: 540, y: 1320, radius: 480, radiusY: 136 };
   const cup = drawCup();
-  const createEntrance = (delay: number): Entrance => ({ delay, duration: 40, scale: 0, easing: 'overshoot' });
   return [
     fillPath(createEllipse({ ...tray, y: 1366 }), DATE[0], { opacity: 0.4 }),
     strokePath(createDots(samplePath(createEllipse({ ...tray, y: 1330 }), { count: 70 })), BRASS[0], { width: 40 }),
@@ -168,36 +182,36 @@ export function drawCoffeeTray(): SceneNode[] {
       ),
     ),
     fillPath(
-      createEllipse({ x: 290, y: 1300, radius: 130, radiusY: 26 }) +
+      createEllipse({ x: 450, y: 1322, radius: 160, radiusY: 26 }) +
         createEllipse({ x: 850, y: 1296, radius: 90, radiusY: 20 }),
       BRASS[0],
       { opacity: 0.45 },
     ),
-    createGroup({ x: 836, y: 1286, scale: 1.08, enter: createEntrance(34) }, drawPastryStand()),
+    createGroup({ x: 890, y: 1290, scale: 0.98, enter: createPopIn(34) }, drawPastryStand()),
     createGroup(
       {
-        x: 270,
-        y: 1286,
-        scale: 1.16,
-        enter: createEntrance(20),
+        x: 440,
+        y: 1310,
+        scale: 1.42,
+        enter: createPopIn(20),
         timeline: {
-          keyframes: createPoseHold({ startFrame: POUR_FRAME, duration: 150, y: -70, x: -20, rotation: 20 }),
+          keyframes: createPoseHold({ startFrame: POUR_FRAME, duration: 150, y: -30, x: -93, rotation: 12 }),
         },
       },
       drawDallah(),
     ),
-    createGroup({ x: 612, y: 1360, scale: 1.1, enter: createEntrance(48) }, cup),
-    strokePath('M586,938Q612,1010 612,1278', '#9a5a24', {
+    createGroup({ x: 680, y: 1376, scale: 1.15, enter: createPopIn(48) }, cup),
+    strokePath('M678,892Q684,990 680,1284', '#9a5a24', {
       width: 10,
       trim: { keyframes: createTrimSweep({ startFrame: POUR_FRAME + 38, duration: 84, travelRatio: 0.16 }) },
     }),
-    createGroup({ x: 770, y: 1410, enter: createEntrance(56) }, cup),
-    createGroup({ x: 420, y: 1410, scale: 0.95, enter: createEntrance(64) }, drawDateBowl()),
-    createGroup({ x: 200, y: 1396, scale: 0.9, enter: createEntrance(72) }, cup),
+    createGroup({ x: 830, y: 1416, enter: createPopIn(56) }, cup),
+    createGroup({ x: 250, y: 1400, scale: 1.1, enter: createPopIn(64) }, drawDateBowl()),
+    createGroup({ x: 510, y: 1430, scale: 1, enter: createPopIn(72) }, cup),
     ...mapRange(2, (index) =>
       createGroup(
         {
-          x: 760 + index * 24,
+          x: 820 + index * 24,
           y: 1326,
           timeline: { keyframes: createDrift({ duration: 120, y: -44 }), cycles: 2, delay: index * 60 },
         },
