@@ -12,18 +12,20 @@ import {
   strokePath,
   type Keyframe,
   type Placement,
+  type Point,
   type SceneNode,
   type Timeline,
   type Tones,
 } from '../../kit';
-import { BLUE, CREAM, GOLD } from '../hanukkah-shared/symbols';
+import { BLUE, CREAM, GOLD, ICE } from '../hanukkah-shared/symbols';
 
 const HALF_WIDTH = 136;
 const TOP = -470;
 const BOTTOM = -180;
 const SAMPLE_COUNT = 96;
 const START_ANGLE = -24;
-const TEAL: Tones = ['#157080', '#22a0aa', '#9fe0dc'];
+const PORCELAIN: Tones = [CREAM, GOLD[1], GOLD[2]];
+const SHADED_PORCELAIN: Tones = [ICE[1], GOLD[0], GOLD[1]];
 /** Gimel, nun, shin and hei, as centre lines. */
 const LETTERS = [
   'M-20,-50H0Q16,-50 17,-30L20,10Q22,34 30,52M19,12Q6,46 -30,50',
@@ -44,7 +46,7 @@ function createSpinTimeline(getPose: (degrees: number) => Placement): Timeline {
 
 /** A face of a turning box is a rectangle that slides by the sine and narrows by the cosine of its angle. */
 function drawFace(letter: string, index: number): SceneNode {
-  const [dark, base, light] = index % 2 ? TEAL : BLUE;
+  const [dark, base, light] = index % 2 ? SHADED_PORCELAIN : PORCELAIN;
   const centerY = (TOP + BOTTOM) / 2;
   const panel = 'M-84,-120H84Q84,-96 110,-96V96Q84,96 84,120H-84Q-84,96 -110,96V-96Q-84,-96 -84,-120Z';
   const timeline = createSpinTimeline((degrees) => {
@@ -56,7 +58,7 @@ function drawFace(letter: string, index: number): SceneNode {
     fillPath(createRectangle({ x: -HALF_WIDTH, y: TOP - centerY, width: HALF_WIDTH * 2, height: BOTTOM - TOP }), base),
     fillPath(panel, dark),
     fillPath(createDryBrush('M-122,-130V130', { spread: 18, count: 9, length: 90, width: 5 }), light),
-    strokePath(panel, GOLD[1], { width: 5 }),
+    strokePath(panel, BLUE[1], { width: 5 }),
     strokePath(
       createDots([
         [-108, -122],
@@ -67,7 +69,7 @@ function drawFace(letter: string, index: number): SceneNode {
       CREAM,
       { width: 13 },
     ),
-    createGroup({ scale: 1.3 }, strokePath(letter, GOLD[2], { width: 19 })),
+    createGroup({ scale: 1.3 }, strokePath(letter, BLUE[0], { width: 19 })),
   );
 }
 
@@ -88,10 +90,21 @@ export function drawDreidel(): SceneNode[] {
     createGroup(
       { timeline: silhouette },
       drawShadedShape(cone, { tones: BLUE, shadeWidth: 26 }),
-      strokePath(joinRange(5, (index) => `M${index * 50 - 125},${BOTTOM}q25,62 50,0`) + 'M-58,-66H58', GOLD[1], {
-        width: 5,
-      }),
-      strokePath(createDots(mapRange(5, (index) => [index * 40 - 80, -118])), CREAM, { width: 9 }),
+      strokePath(
+        joinRange(5, (index) => `M${index * 50 - 125},${BOTTOM}q25,62 50,0`),
+        GOLD[1],
+        {
+          width: 5,
+        },
+      ),
+      strokePath(
+        createDots([
+          ...mapRange(7, (index): Point => [index * 28 - 84, -118]),
+          ...mapRange(4, (index): Point => [index * 28 - 42, -80]),
+        ]),
+        CREAM,
+        { width: 9 },
+      ),
       fillPath(`M${-HALF_WIDTH},${TOP}Q-100,-508 0,-516Q100,-508 ${HALF_WIDTH},${TOP}Z`, BLUE[1]),
     ),
     ...LETTERS.map(drawFace),

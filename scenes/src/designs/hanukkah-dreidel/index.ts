@@ -1,53 +1,83 @@
 import {
+  brushPath,
   createBlob,
-  createDots,
+  createCrescent,
   createDryBrush,
   createEllipse,
   createGroup,
   createHop,
-  createStar,
+  createPopIn,
+  createScallop,
+  drawLeaves,
   drawPaintedShape,
   drawSprig,
   fillPath,
   joinRange,
-  mapRange,
   repeatPath,
+  repeatRadially,
   samplePath,
   strokePath,
-  toPoint,
-  transformPath,
   type DesignSource,
   type SceneNode,
   type StrokeOptions,
   type Tones,
 } from '../../kit';
-import { BLUE, createStarOfDavid, CREAM, GOLD, ICE, NAVY, OLIVE } from '../hanukkah-shared/symbols';
+import { BLUE, CREAM, createStarOfDavid, GOLD, ICE } from '../hanukkah-shared/symbols';
 import { drawDreidel } from './dreidel';
 import { drawCoin, drawCoinStack, drawDoughnuts, drawLatkes } from './treats';
 
-const CLOTH: Tones = ['#2a9aa8', '#a9e0dc', '#ffffff'];
-const PANEL = 'M540,50L960,210V1300H120V210Z';
+const CLOTH: Tones = [BLUE[1], ICE[1], '#ffffff'];
+const POMEGRANATE: Tones = ['#a82c3c', '#e4544c', '#ffd8b8'];
+const TEAL = '#0e5060';
+
 const TABLE_EDGE = 'M-20,1220Q540,1170 1100,1220';
 
-function drawTiledWall(): SceneNode[] {
-  const centers = mapRange(182, (index) => {
-    const row = Math.floor(index / 13);
-    return { x: (index % 13) * 104 - 84 + (row % 2) * 52, y: row * 90 };
-  }).filter(({ x, y }) => x < 170 || x > 910 || y < 220);
-  return [
-    fillPath('M0,0H1080V1300H0Z', '#8dbbe8'),
-    fillPath(repeatPath(createStar({ radius: 52, pointCount: 6, innerRatio: 0.577, rotation: 30 }), centers), BLUE[1]),
-    fillPath(repeatPath(createStar({ radius: 24, pointCount: 6, innerRatio: 0.577, rotation: 30 }), centers), ICE[1]),
-    strokePath(createDots(centers.map(toPoint)), GOLD[1], { width: 13 }),
-    strokePath(PANEL, NAVY, { width: 44 }),
-    fillPath(PANEL, CREAM),
-    strokePath(createDots(samplePath('M109,1220V202L540,38L971,202V1220', { count: 110 })), GOLD[1], { width: 9 }),
+const drawSwirl = (): SceneNode =>
+  createGroup(
+    { x: 540, y: 980, enter: { delay: 6, scale: 0 } },
+    drawPaintedShape(createEllipse({ radius: 420 }), { color: '#187484', markCount: 30 }),
     createGroup(
-      { x: 540, y: 960, enter: { delay: 6, scale: 0 } },
-      drawPaintedShape(createEllipse({ radius: 370 }), { color: '#fbe2a6' }),
+      { spin: 72 },
+      brushPath(repeatRadially('M130,0C260,-40 380,60 330,200', { count: 10, error: 0 }), '#34a0a8', { width: 46 }),
+      strokePath(repeatRadially('M396,0h1', { count: 40, error: 0 }), ICE[1], { width: 9 }),
     ),
-  ];
+  );
+
+/** White vines with pomegranates, as in a Jewish papercut. */
+function drawPapercut(side: number): SceneNode {
+  const vine = 'M70,1240C130,1050 20,900 76,720S30,400 90,230C130,110 300,70 470,86';
+  const leaves = samplePath(vine, { count: 40 }).map(({ x, y, angle, index }) => ({
+    x,
+    y,
+    rotation: angle + (index % 2 ? 48 : -48),
+    scale: index % 3 ? 0.8 : 0.6,
+  }));
+  const fruits = samplePath(vine, { count: 5, start: 0.2, end: 0.86 }).map(({ x, y, index }) => ({
+    x,
+    y,
+    rotation: index % 2 ? 16 : -10,
+    scale: index === 3 ? 1.3 : 0.95,
+  }));
+  const fruit = 'M-12,-42L-22,-68L-6,-58L0,-74L6,-58L22,-68L12,-42C66,-26 56,46 0,46C-56,46 -66,-26 -12,-42Z';
+  return createGroup(
+    { x: 540 - side * 540, scaleX: side, enter: { delay: 10, x: -160 } },
+    ['M0,330Q20,140 110,20', 'M-10,20Q170,50 400,6', 'M0,800Q30,560 6,340', 'M0,1240Q30,1020 4,810'].map((stem) =>
+      drawSprig(stem, { leafCount: 11, leafLength: 96, tones: ['#187484', '#34a0a8', ICE[1]] }),
+    ),
+    strokePath(vine, ICE[1], { width: 7 }),
+    drawLeaves(leaves, { tones: [BLUE[2], ICE[2], TEAL], width: 22, veinCount: 2 }),
+    fillPath(repeatPath(fruit, fruits), POMEGRANATE[1]),
+    fillPath(repeatPath(createCrescent(fruit, { x: -10, y: -6 }), fruits), POMEGRANATE[0]),
+    brushPath(repeatPath('M-14,-30Q-42,-14 -34,16M-14,-14Q-26,-4 -22,10', fruits), POMEGRANATE[2], { width: 7 }),
+  );
 }
+
+const drawStarMedallion = (): SceneNode =>
+  createGroup(
+    { x: 540, y: 92, enter: createPopIn(50) },
+    fillPath(createScallop({ radius: 78, lobeCount: 18, depth: 0.1, error: 0 }), ICE[2]),
+    strokePath(createStarOfDavid(50), BLUE[1], { width: 8 }),
+  );
 
 function drawTable(): SceneNode[] {
   const weave: StrokeOptions = { width: 42, cap: 'butt', opacity: 0.42 };
@@ -76,62 +106,6 @@ function drawTable(): SceneNode[] {
     ),
   ];
 }
-
-/** Paper stars that hang from the sloping top of the panel. */
-function drawHangingStars(): SceneNode[] {
-  const stars = [
-    [190, 190, 450, 44],
-    [886, 186, 470, 52],
-  ];
-  return stars.map(([x, y, length, radius], index) =>
-    createGroup(
-      { x, y, enter: { delay: 20 + index * 8, scale: 0 }, oscillate: { rotation: 1.6, phase: index * 0.3 } },
-      strokePath(`M0,0V${length - radius}`, GOLD[0], { width: 3 }),
-      createGroup(
-        { y: length },
-        fillPath(createStarOfDavid(radius), ICE[1]),
-        strokePath(createStarOfDavid(radius), index % 2 ? BLUE[1] : CLOTH[0], { width: radius / 6.5 }),
-      ),
-    ),
-  );
-}
-
-function drawBunting(): SceneNode {
-  const cords = ['M130,200Q370,170 540,62', 'M540,62Q710,170 950,200'];
-  const flags = cords
-    .flatMap((cord) => samplePath(cord, { count: 7, start: 0.08, end: 0.92 }))
-    .map(({ x, y, angle }) => ({ x, y: y - 10, rotation: angle }));
-  return createGroup(
-    { enter: { delay: 14, y: -30 } },
-    [BLUE[1], GOLD[1], CLOTH[0]].map((color, tone) =>
-      fillPath(
-        repeatPath(
-          'M-28,0H28L0,46Z',
-          flags.filter((_, index) => index % 3 === tone),
-        ),
-        color,
-      ),
-    ),
-    strokePath(transformPath(cords.join(''), { y: -10 }), NAVY, { width: 4 }),
-  );
-}
-
-const drawOliveBranches = (): SceneNode[] =>
-  [
-    'M110,1260Q130,1000 210,800',
-    'M40,1260Q110,1120 250,1060',
-    'M990,1260Q960,1040 890,860',
-    'M1050,1260Q1040,1100 990,980',
-  ].map((stem, index) =>
-    createGroup(
-      {
-        pivot: [index < 2 ? 100 : 1000, 1260],
-        enter: { delay: 24 + index * 5, scale: 0 },
-        oscillate: { rotation: 1.2, phase: index * 0.3 },
-      },
-      drawSprig(stem, { leafCount: 12, leafLength: 96, tones: OLIVE, width: 16 }),
-    ),
-  );
 
 function drawGelt(): SceneNode[] {
   const coin = drawCoin();
@@ -173,16 +147,16 @@ function drawGelt(): SceneNode[] {
 
 function drawScene(): SceneNode[] {
   return [
-    ...drawTiledWall(),
-    ...drawHangingStars(),
-    drawBunting(),
-    ...drawOliveBranches(),
+    drawSwirl(),
+    drawPapercut(1),
+    drawPapercut(-1),
+    drawStarMedallion(),
     ...drawTable(),
     createGroup(
       {
         x: 510,
-        y: 1336,
-        scale: 1.17,
+        y: 1366,
+        scale: 1.24,
         rotation: 5,
         enter: { delay: 0, duration: 80, x: -760, rotation: -20, fade: false },
         oscillate: { rotation: 5, x: 16, cycles: 2 },
@@ -199,10 +173,10 @@ export const design: DesignSource = {
   occasionId: 'hanukkah',
   name: 'Spin the dreidel',
   description:
-    'A blue dreidel spins between jam doughnuts, latkes and chocolate coins, in front of star-patterned tiles.',
-  titleColor: BLUE[0],
-  accentColor: '#86560e',
-  backgroundColor: CREAM,
+    'A white and gold dreidel spins between jam doughnuts, latkes and chocolate coins, inside a papercut border of pomegranate vines.',
+  titleColor: CREAM,
+  accentColor: GOLD[2],
+  backgroundColor: TEAL,
   focusY: 1010,
   drawScene,
 };

@@ -19,7 +19,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { BLUE, createStarOfDavid, CREAM, GOLD, ICE } from '../hanukkah-shared/symbols';
+import { BLUE, CREAM, createStarOfDavid, GOLD, ICE } from '../hanukkah-shared/symbols';
 
 const DOUGH: Tones = ['#b4632a', '#dd9444', '#f8d896'];
 const JAM = '#c4283e';
