@@ -4,7 +4,6 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
-  createPathMotion,
   createRectangle,
   createStripes,
   drawFlorets,
@@ -28,7 +27,7 @@ import {
 } from '../../kit';
 import { AQUA, CREAM, INK, LEAF, LIME, PINK, RED, YELLOW } from '../pool-party-shared/palette';
 import { createWaterCells, drawBeachBall, drawFrond, drawHibiscus, drawMonstera } from '../pool-party-shared/motifs';
-import { drawCitrusSlice, drawSunbather, drawSwimmer } from './swimmers';
+import { drawCitrusSlice, drawDogOnMattress, drawSunbather } from './swimmers';
 
 const DEEP_WATER = '#0c5a96';
 const DECK: Tones = ['#eea488', '#f9c6aa', '#fde4cc'];
@@ -162,35 +161,37 @@ export const design: DesignSource = {
   occasionId: 'pool-party',
   name: 'Just floating',
   description:
-    'Seen from above, a sunbather drifts on a watermelon ring while a child in flippers swims past, between striped umbrellas and palms.',
+    'Seen from above, a sunbather drifts on a watermelon ring beside a dachshund on an air mattress, between striped umbrellas and palms.',
   titleColor: CREAM,
   accentColor: '#ffe58c',
   backgroundColor: DEEP_WATER,
-  focusY: 940,
+  focusY: 880,
   posterFrame: 110,
   drawScene: () => [
     drawWater(),
     createGroup(
       {
-        timeline: {
-          keyframes: createPathMotion('M-180,1150C200,1400 500,1500 1300,1300', {
-            duration: 240,
-            easing: 'linear',
-            orient: true,
-          }),
-        },
+        x: 520,
+        y: 1370,
+        rotation: 6,
+        scale: 1.12,
+        enter: { delay: 20, duration: 90, x: -640, fade: false },
+        oscillate: { x: 44, rotation: 5 },
       },
-      drawSwimmer(),
+      drawDogOnMattress(),
     ),
     drawDeck(),
-    drawLadder(),
-    drawFloat({ x: 550, y: 980, rotation: -26 }, 290, drawSunbather()),
+    createGroup({ x: -30, y: 470 }, drawLadder()),
+    drawFloat({ x: 510, y: 930, rotation: -32 }, 290, drawSunbather()),
     drawFloat({ x: 826, y: 640, scale: 0.86 }, 100, drawCitrusSlice(YELLOW)),
-    drawFloat({ x: 890, y: 1150, scale: 0.8 }, 70, drawBeachBall()),
+    drawFloat({ x: 850, y: 870, scale: 0.8 }, 70, drawBeachBall()),
     drawPottedAgave({ x: 1064, y: 700 }),
     drawPottedAgave({ x: 1070, y: 470, scale: 0.7 }),
     drawPottedAgave({ x: 10, y: 920, scale: 0.95 }),
-    drawPottedAgave({ x: 0, y: 1130, scale: 0.6 }),
+    [
+      { x: 560, y: 590, scale: 0.36 },
+      { x: 900, y: 1020, scale: 0.42 },
+    ].map((placement) => createGroup({ ...placement, oscillate: { rotation: 16, y: 8 } }, drawHibiscus(PINK))),
     drawFlorets(
       [
         [420, 40],

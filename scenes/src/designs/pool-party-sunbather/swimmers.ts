@@ -5,7 +5,9 @@ import {
   createEllipse,
   createGroup,
   createPoseHold,
+  createRectangle,
   createScallop,
+  createStripes,
   createTaper,
   drawBrushedShape,
   drawShadedShape,
@@ -22,7 +24,6 @@ import {
 import { CREAM, INK, LEAF, LIME, PINK, RED, YELLOW } from '../pool-party-shared/palette';
 
 const SKIN: Tones = ['#9a5634', '#c47c4e', '#e8a878'];
-const FAIR_SKIN: Tones = ['#e09a78', '#f8c4a0', '#ffe0c8'];
 
 const drawWatermelonRing = (): SceneNode[] => [
   fillPath(createEllipse({ radius: 290 }), LIME[1], { holes: createEllipse({ radius: 120 }) }),
@@ -43,6 +44,12 @@ const drawWatermelonRing = (): SceneNode[] => [
 
 const drawLimb = (spine: string, startWidth: number, endWidth: number): SceneNode[] =>
   drawShadedShape(createTaper(spine, { startWidth, endWidth }), { tones: SKIN, shadeWidth: 9 });
+
+/** Along +x from the wrist. */
+const drawHand = (): SceneNode[] => [
+  strokePath('M0,0H20', SKIN[1], { width: 30 }),
+  strokePath('M20,-10L54,-15M20,-3L60,-3M20,4L57,8M18,10L46,19M8,-8L28,-30', SKIN[1], { width: 10 }),
+];
 
 const drawLeg = (side: number): SceneNode =>
   createGroup(
@@ -82,15 +89,16 @@ export function drawSunbather(): SceneNode[] {
     ...drawWatermelonRing(),
     drawLeg(1),
     drawLeg(-1),
-    ...drawLimb('M-58,-132C-120,-110 -150,-50 -290,-30', 44, 24),
-    fillPath('M-280,-44Q-304,-46 -318,-60Q-328,-54 -314,-40L-346,-32Q-352,-14 -330,-12L-280,-18Z', SKIN[1]),
-    strokePath('M-268,-48l3,30', YELLOW[1], { width: 8 }),
+    ...drawLimb('M-58,-132L-146,-78Q-160,-68 -166,-54L-196,20', 46, 25),
+    createGroup({ x: -196, y: 20, rotation: 100 }, drawHand()),
+    strokePath('M-206,6l24,6', CREAM, { width: 8 }),
     fillPath('M-70,-146L0,-166L70,-146L60,-80H-60Z', SKIN[1]),
     createGroup(
       { pivot: [58, -132], timeline: { keyframes: createPoseHold({ startFrame: 40, rotation: -18 }) } },
-      drawLimb('M58,-132C120,-90 150,-40 226,-110', 44, 26),
+      drawLimb('M58,-132L136,-62Q150,-52 158,-68L190,-136', 46, 26),
+      createGroup({ x: 188, y: -132, rotation: -40, scale: 1.1 }, drawHand()),
       createGroup(
-        { x: 236, y: -130 },
+        { x: 196, y: -190 },
         fillPath(createEllipse({ radius: 42 }), CREAM),
         fillPath(createEllipse({ radius: 33 }), YELLOW[0]),
         createGroup({ x: 26, y: -28, scale: 0.3 }, drawCitrusSlice(LIME)),
@@ -121,23 +129,30 @@ export const drawCitrusSlice = ([dark, base, light]: Tones): SceneNode[] => [
   brushPath(repeatRadially('M40,-4L72,-12', { count: 8 }), light, { width: 7 }),
 ];
 
-/** Child who swims along +x. */
-export const drawSwimmer = (): SceneChild[] => [
-  [-1, 1].map((side) => [
+/** A dog on an air mattress, which drifts along +x. */
+export function drawDogOnMattress(): SceneChild[] {
+  const fur: Tones = ['#8c401c', '#c06c30', '#eca864'];
+  const mattress = createRectangle({ x: -190, y: -84, width: 380, height: 168, cornerRadius: 40 });
+  return [
+    fillPath(transformPath(mattress, { x: 12, y: 18 }), '#083c74', { opacity: 0.4 }),
+    drawBrushedShape(mattress, {
+      tones: [YELLOW[0], YELLOW[2], CREAM],
+      shadeWidth: 10,
+      pattern: [fillPath(createStripes(mattress, { width: 28, rotation: 90 }), YELLOW[1])],
+    }),
     createGroup(
-      { x: -50, y: side * 16, oscillate: { rotation: 9, cycles: 6, phase: side * 0.25 } },
-      fillPath(createTaper('M0,0Q-60,6 -120,0', { startWidth: 36, endWidth: 18 }), FAIR_SKIN[side > 0 ? 0 : 1]),
-      fillPath('M-110,-10L-180,-24L-170,0L-180,24L-110,10Z', YELLOW[1]),
+      { x: -110, oscillate: { rotation: 24, cycles: 8 } },
+      fillPath(createTaper('M0,0Q-30,4 -62,-10', { startWidth: 18, endWidth: 6 }), fur[0]),
     ),
-    createGroup(
-      { x: 36, y: side * 26, scaleY: side, rotation: side * 44, oscillate: { rotation: side * 34, cycles: 3 } },
-      fillPath(createTaper('M0,0Q50,18 108,0', { startWidth: 25, endWidth: 17 }), FAIR_SKIN[1]),
-    ),
-  ]),
-  fillPath('M-30,-28L40,-38Q66,0 40,38L-30,28Z', FAIR_SKIN[1]),
-  fillPath('M34,-38L-84,-36V36L34,38Z', RED[1]),
-  strokePath('M14,-37V37M-12,-37V37M-38,-36V36M-62,-36V36', CREAM, { width: 9, cap: 'butt' }),
-  brushPath('M60,-56Q170,0 60,56M-200,-40l-70,-14M-200,0h-90M-200,40l-70,14', CREAM, { width: 9 }),
-  drawShadedShape(createEllipse({ x: 80, radius: 35, radiusY: 31 }), { tones: PINK, shadeWidth: 7 }),
-  strokePath('M84,-30Q70,0 84,30', CREAM, { width: 6 }),
-];
+    strokePath('M-86,-20l-30,-30M-86,20l-30,30M36,-20l24,-36M36,20l24,36', fur[0], { width: 22 }),
+    drawBrushedShape(createRectangle({ x: -124, y: -36, width: 200, height: 72, cornerRadius: 36 }), {
+      tones: fur,
+      shadeWidth: 9,
+    }),
+    fillPath('M-50,-39H30V39H-50Z', CREAM),
+    strokePath('M-34,-38V38M-10,-38V38M14,-38V38', '#2468c8', { width: 10, cap: 'butt' }),
+    fillPath('M62,0C62,-50 116,-38 130,-18Q170,-14 170,0Q170,14 130,18C116,38 62,50 62,0Z', fur[1]),
+    fillPath('M104,-26C112,-72 62,-86 66,-50Q72,-30 104,-26ZM104,26C112,72 62,86 66,50Q72,30 104,26Z', fur[0]),
+    strokePath('M116,-14h1M116,14h1M166,0h2', INK, { width: 13 }),
+  ];
+}
