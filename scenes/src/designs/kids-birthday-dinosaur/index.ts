@@ -5,16 +5,18 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createPoseHold,
+  createStar,
   createTrimSweep,
   drawBerryClusters,
   drawBrushedShape,
   drawConfettiPieces,
-  drawFlame,
   drawPaintedBand,
   drawPaintedShape,
   drawShadedShape,
   fillPath,
+  repeatRadially,
   roughenPath,
   scatterPoints,
   stampPath,
@@ -84,28 +86,22 @@ function drawLandscape(): SceneChild[] {
   ];
 }
 
-function drawCandle(x: number, index: number): SceneNode {
-  const relightFrame = 170 + index * 12;
+/** One sparkler, because a row of candles would state an age. */
+function drawSparkler(): SceneNode {
   const keyframes: Keyframe[] = [
-    { frame: ROAR_FRAME, scale: 1, rotation: 0 },
-    { frame: ROAR_FRAME + 14, scale: 1, rotation: 70 },
-    { frame: ROAR_FRAME + 34 + index * 5, scale: 0, rotation: 80 },
-    { frame: relightFrame, scale: 0, rotation: 0, easing: 'overshoot' },
-    { frame: relightFrame + 20, scale: 1 },
+    { frame: ROAR_FRAME + 14, scale: 1 },
+    { frame: ROAR_FRAME + 40, scale: 0 },
+    { frame: 176, scale: 0, easing: 'overshoot' },
+    { frame: 200, scale: 1 },
   ];
   return createGroup(
-    { x, y: -196 },
-    strokePath('M0,0V-70', CREAM, { width: 16 }),
-    strokePath('M-6,-12l12,-8M-6,-36l12,-8M-6,-60l12,-8', BLUE, { width: 7 }),
+    { y: -190 },
+    strokePath('M0,0V-120', INK, { width: 6 }),
     createGroup(
-      {
-        y: -80,
-        scale: 0.68,
-        enter: { delay: 84 + index * 6, duration: 20, scale: 0 },
-        timeline: { keyframes },
-        oscillate: { rotation: 6, cycles: 5, phase: index / 3 },
-      },
-      drawFlame([CORAL[1], YELLOW[1], CREAM]),
+      { y: -130, enter: { delay: 84, duration: 24, scale: 0 }, timeline: { keyframes }, spin: 360 },
+      brushPath(repeatRadially('M20,0H84', { count: 9 }), YELLOW[1], { width: 10, peak: 0.75 }),
+      strokePath(repeatRadially('M66,0h1', { count: 9, phase: 20 }), CREAM, { width: 9 }),
+      fillPath(createStar({ radius: 42, pointCount: 9, innerRatio: 0.4 }), CREAM),
     ),
   );
 }
@@ -113,7 +109,7 @@ function drawCandle(x: number, index: number): SceneNode {
 function drawCakeOnStump(): SceneNode {
   const sponge = 'M-124,-180H124V-10Q0,30 -124,-10Z';
   return createGroup(
-    { x: 836, y: 1330, enter: { delay: 40, duration: 36, scale: 0, easing: 'overshoot' } },
+    { x: 836, y: 1330, enter: createPopIn(40, { duration: 36 }) },
     drawBrushedShape('M-146,0H146Q136,110 176,150Q110,160 80,142Q20,176 -50,148Q-110,166 -172,148Q-136,100 -146,0Z', {
       tones: BARK,
     }),
@@ -134,7 +130,14 @@ function drawCakeOnStump(): SceneNode {
       ],
       CORAL,
     ),
-    [-68, 0, 68].map(drawCandle),
+    drawSparkler(),
+    drawBerryClusters(
+      [
+        [-70, -196],
+        [70, -196],
+      ],
+      CORAL,
+    ),
   );
 }
 
@@ -171,12 +174,12 @@ export const design: DesignSource = {
   occasionId: 'kids-birthday',
   name: 'Party-saurus',
   description:
-    'A green dinosaur in a party hat roars out the candles on a cake in the jungle, and a volcano erupts with confetti.',
+    'A green dinosaur in a party hat roars out the sparkler on a cake in the jungle, and a volcano erupts with confetti.',
   titleColor: JUNGLE[1],
   accentColor: '#a32a26',
   backgroundColor: SKY,
   isCover: true,
-  focusY: 870,
+  focusY: 900,
   drawScene: () => [
     drawLandscape(),
     drawCanopy(),

@@ -1,12 +1,12 @@
 import {
   createGroup,
   drawAnemone,
+  drawLeaflets,
   drawLeaves,
   drawPennantString,
   fillPath,
   intersectPaths,
   mapRange,
-  repeatPath,
   samplePath,
   strokePath,
   subtractPaths,
@@ -41,19 +41,15 @@ function drawMonstera(placement: Placement, [dark, base, light]: Tones): SceneNo
   );
 }
 
-export function drawFrond(stem: string, [dark, base, light]: Tones): SceneNode[] {
-  const createSide = (side: number): string =>
-    repeatPath(
-      'M0,0Q50,-24 110,0Q50,14 0,0Z',
-      samplePath(stem, { count: 12 }).map(({ x, y, angle, t }) => ({
-        x,
-        y,
-        rotation: angle + side * (66 - t * 50),
-        scale: 1.15 - t * t * 0.6,
-      })),
-    );
-  return [fillPath(createSide(1), dark), fillPath(createSide(-1), base), strokePath(stem, light, { width: 4 })];
-}
+export const drawFrond = (stem: string, tones: Tones): SceneNode[] => [
+  ...drawLeaflets(samplePath(stem, { count: 12 }), {
+    leaflet: 'M0,0Q50,-24 110,0Q50,14 0,0Z',
+    tones,
+    spread: [66, 16],
+    getScale: (t) => ({ scale: 1.15 - t * t * 0.6 }),
+  }),
+  strokePath(stem, tones[2], { width: 4 }),
+];
 
 function drawBloom(placement: Placement, tones: Tones): SceneNode {
   return createGroup(placement, drawAnemone({ tones, centerColor: CORAL[0], stamenColor: YELLOW[1] }));

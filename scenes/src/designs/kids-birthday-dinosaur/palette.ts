@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const CREAM = '#fff7e2';
 export const INK = '#23282e';

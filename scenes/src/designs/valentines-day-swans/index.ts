@@ -1,4 +1,4 @@
-import { type DesignSource } from '../../kit';
+import type { DesignSource } from '../../kit';
 import { drawCornerRoses, drawLaceHeart, drawLake, drawRoseBank, drawWaterLily } from './garden';
 import { CREAM, CRIMSON } from './palette';
 import { drawRisingHearts, drawSwans, KISS_FRAME } from './swans';

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const WINE = '#58102c';
 export const CRIMSON = '#c02444';

@@ -59,7 +59,7 @@ function drawSwan(): SceneChild[] {
     brushPath('M-436,-144Q-400,-90 -340,-76M-428,-96Q-396,-54 -344,-44M-404,-46Q-370,-18 -310,-14', PLUMAGE[0], {
       width: 6,
     }),
-    fillPath('M-46,-388L-10,-408Q-2,-360 -4,-326Q-24,-346 -46,-388Z', '#f8903c'),
+    fillPath('M-46,-388L-10,-408Q6,-366 16,-330Q-18,-346 -46,-388Z', '#f8903c'),
     fillPath('M-48,-386Q-52,-404 -46,-424Q-24,-412 -10,-420L-8,-398Q-30,-398 -44,-380Z', INK),
     strokePath('M-68,-440q2,14 18,14', INK, { width: 4.5 }),
     strokePath('M-70,-410h1', PINK[1], { width: 19 }),
@@ -105,10 +105,10 @@ const drawFlowerCollar = (): SceneNode[] => [
 
 export function drawSwans(): SceneNode[] {
   const approach: Keyframe[] = [
-    { frame: 0, x: -44 },
-    { frame: KISS_FRAME, x: 0 },
-    { frame: 180, x: 0 },
-    { frame: 240, x: -44 },
+    { frame: 0, x: -60 },
+    { frame: KISS_FRAME, x: -16 },
+    { frame: 180, x: -16 },
+    { frame: 240, x: -60 },
   ];
   const swan = drawSwan();
   return [1, -1].map((side) =>
