@@ -4,6 +4,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createTaper,
   createTrimSweep,
   createWobble,
@@ -58,7 +59,7 @@ function drawFlowerCrown(): SceneNode[] {
 
 export function drawElephant(): SceneNode {
   return createGroup(
-    { pivot: [450, 1120], enter: { delay: 34, duration: 44, scale: 0, easing: 'overshoot' } },
+    { pivot: [450, 1120], enter: createPopIn(34, { duration: 44 }) },
     drawBrushedShape('M330,990C270,1060 260,1130 262,1190H640C640,1110 620,1040 570,990Z', {
       tones: HIDE,
       shadeWidth: 30,

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const CREAM = '#fffaf0';
 export const INK = '#35304e';

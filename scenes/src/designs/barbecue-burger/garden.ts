@@ -7,7 +7,7 @@ import {
   drawLeaves,
   drawPaintedBand,
   fillPath,
-  getPolarPoint,
+  getSpiralPoints,
   mapRange,
   repeatPath,
   repeatRadially,
@@ -27,7 +27,7 @@ const SUNFLOWER: SceneNode[] = [
   strokePath(repeatRadially('M50,0H74', { count: 15 }), YELLOW[2], { width: 3 }),
   fillPath(createBlob({ radius: 44, error: 0.03 }), PATTY[1]),
   fillPath(createBlob({ radius: 24 }), PATTY[0]),
-  strokePath(createDots(mapRange(36, (index) => getPolarPoint(6.3 * Math.sqrt(index + 1), index * 137.5))), BUN[0], {
+  strokePath(createDots(getSpiralPoints(36, { spacing: 6.3, firstRing: 1 })), BUN[0], {
     width: 4.5,
   }),
 ];

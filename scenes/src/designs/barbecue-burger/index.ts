@@ -1,4 +1,4 @@
-import { createEllipse, createGroup, fillPath, type DesignSource, type SceneChild } from '../../kit';
+import { createEllipse, createGroup, createPopIn, fillPath, type DesignSource, type SceneChild } from '../../kit';
 import { drawBurger } from './burger';
 import { drawPennants, drawSunflowers, drawYard } from './garden';
 import { RED, SKY } from './palette';
@@ -20,10 +20,7 @@ function drawScene(): SceneChild[] {
     ]),
     drawCloth(),
     fillPath(createEllipse({ x: 152, y: 1292, radius: 70, radiusY: 14 }), RED[0], { opacity: 0.35 }),
-    createGroup(
-      { x: 140, y: 1290, enter: { delay: 42, duration: 36, scale: 0, easing: 'overshoot' } },
-      drawBottle(RED),
-    ),
+    createGroup({ x: 140, y: 1290, enter: createPopIn(42, { duration: 36 }) }, drawBottle(RED)),
     createGroup({ x: 540, y: 1350, scale: 1.12 }, drawPlate(), createGroup({ y: 14 }, drawBurger())),
     drawMustard(),
     drawAnts(),

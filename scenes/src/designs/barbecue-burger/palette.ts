@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const SKY = '#a6dcec';
 export const CREAM = '#fff8e6';

@@ -2,6 +2,7 @@ import {
   createDots,
   createEllipse,
   createGroup,
+  createPopIn,
   createPoseHold,
   createRectangle,
   createScallop,
@@ -82,7 +83,7 @@ export function drawMustard(): SceneNode[] {
       {
         x: 944,
         y: 1290,
-        enter: { delay: 50, duration: 36, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(50, { duration: 36 }),
         timeline: {
           keyframes: createPoseHold({ startFrame: LIFT_FRAME + 4, duration: 130, x: 120, y: -230, rotation: -50 }),
         },

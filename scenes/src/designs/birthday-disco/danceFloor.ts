@@ -1,5 +1,6 @@
 import {
   brushPath,
+  createBeamedNotes,
   createBlob,
   createDrift,
   createEllipse,
@@ -103,7 +104,7 @@ export function drawRecord(placement: Placement, [dark, base]: Tones): SceneNode
 }
 
 export function drawNotes(): SceneNode[] {
-  const note = `${createEllipse({ x: -14, radius: 17, radiusY: 13 })}${createEllipse({ x: 32, y: -10, radius: 17, radiusY: 13 })}M-3,0V-62L49,-74V-10H43V-56L3,-47V0Z`;
+  const note = createBeamedNotes();
   return [230, 850, 260, 820].map((x, index) =>
     createGroup(
       {

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const NIGHT = '#1f1240';
 export const INK = '#120a28';

@@ -5,6 +5,7 @@ import {
   createDots,
   createDryBrush,
   createGroup,
+  createPopIn,
   createRectangle,
   createStripes,
   drawFlorets,
@@ -126,9 +127,6 @@ export function drawGiftPiles(): SceneNode[] {
     ],
   ];
   return gifts.map(([placement, options], index) =>
-    createGroup(
-      { ...placement, enter: { delay: 20 + index * 7, duration: 32, scale: 0, easing: 'overshoot' } },
-      drawGift(options),
-    ),
+    createGroup({ ...placement, enter: createPopIn(20 + index * 7, { duration: 32 }) }, drawGift(options)),
   );
 }

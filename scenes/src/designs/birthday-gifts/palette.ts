@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const CREAM = '#fff8e8';
 export const INK = '#2b2033';

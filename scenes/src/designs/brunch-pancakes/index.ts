@@ -4,6 +4,7 @@ import {
   createDrift,
   createEllipse,
   createGroup,
+  createPopIn,
   createScallop,
   createStar,
   createStripes,
@@ -102,7 +103,7 @@ function drawTable(): SceneNode[] {
 
 const drawMimosa = (placement: Placement): SceneNode =>
   createGroup(
-    { ...placement, enter: { delay: 48, duration: 36, scale: 0, easing: 'overshoot' } },
+    { ...placement, enter: createPopIn(48, { duration: 36 }) },
     fillPath(
       'M-42,-400H42C58,-260 44,-190 7,-160V-20Q20,-8 54,0Q0,20 -54,0Q-20,-8 -7,-20V-160C-44,-190 -58,-260 -42,-400Z',
       '#ffffff',
@@ -142,7 +143,7 @@ export const design: DesignSource = {
   accentColor: LEAF[0],
   backgroundColor: BLUSH[2],
   isCover: true,
-  focusY: 980,
+  focusY: 1130,
   posterFrame: 100,
   drawScene: () => [
     drawTerrace(),

@@ -4,6 +4,7 @@ import {
   createStar,
   drawBerryClusters,
   drawFlame,
+  drawRibbonBow,
   fillPath,
   joinRange,
   strokePath,
@@ -11,7 +12,7 @@ import {
   type Point,
   type SceneNode,
 } from '../../kit';
-import { drawBaubles, drawBoughs, drawHollySprigs, drawRibbonBow } from '../christmas-shared/ornaments';
+import { drawBaubles, drawBoughs, drawHollySprigs } from '../christmas-shared/ornaments';
 import { CREAM, FIR, FIRE, GOLD, INK, IVORY, LIT_FIR, PINK, RED } from '../christmas-shared/palette';
 import { drawMouse, drawStocking } from './fireside';
 

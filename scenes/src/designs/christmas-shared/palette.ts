@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const CREAM = '#fff4df';
 export const INK = '#2a1a22';

@@ -5,6 +5,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createStar,
   drawPaintedBand,
   drawShadedShape,
@@ -13,7 +14,6 @@ import {
   strokePath,
   transformPath,
   unitePaths,
-  type Entrance,
   type Placement,
   type SceneChild,
   type SceneNode,
@@ -113,7 +113,6 @@ export function drawSleigh(): SceneNode[] {
 }
 
 export function drawVillage(): SceneNode[] {
-  const createEntrance = (delay: number): Entrance => ({ delay, duration: 36, scale: 0, easing: 'overshoot' });
   return [
     drawPaintedBand('M-20,640Q540,600 1100,650', { color: '#22467c', bottom: 1140, markCount: 20 }),
     drawPaintedBand('M-20,740Q540,700 1100,730', { color: '#3a6aa0', bottom: 1140, markCount: 20 }),
@@ -147,9 +146,9 @@ export function drawVillage(): SceneNode[] {
         brushPath('M0,10C-20,-14 22,-24 4,-52', SNOW[1], { width: 13 }),
       ),
     ),
-    createGroup({ x: 540, y: 930, scale: 0.98, enter: createEntrance(24) }, drawChurch()),
-    createGroup({ x: 350, y: 950, scaleX: -1, enter: createEntrance(34) }, drawCottage(RED[1])),
-    createGroup({ x: 724, y: 950, scale: 0.95, enter: createEntrance(42) }, drawCottage('#3f9a94')),
+    createGroup({ x: 540, y: 930, scale: 0.98, enter: createPopIn(24, { duration: 36 }) }, drawChurch()),
+    createGroup({ x: 350, y: 950, scaleX: -1, enter: createPopIn(34, { duration: 36 }) }, drawCottage(RED[1])),
+    createGroup({ x: 724, y: 950, scale: 0.95, enter: createPopIn(42, { duration: 36 }) }, drawCottage('#3f9a94')),
     fillPath('M0,960Q240,926 440,948Q540,916 640,948Q840,926 1080,960V1140H0Z', SNOW[2]),
     fillPath(
       'M522,932H558C580,970 520,984 570,1010Q630,1040 640,1090H470C500,1040 470,1010 486,984Q524,956 522,932Z' +
@@ -166,7 +165,7 @@ export function drawVillage(): SceneNode[] {
       FIR[1],
     ),
     createGroup(
-      { x: 668, y: 1044, scale: 0.82, enter: createEntrance(54), oscillate: { rotation: 3, cycles: 2 } },
+      { x: 668, y: 1044, scale: 0.82, enter: createPopIn(54, { duration: 36 }), oscillate: { rotation: 3, cycles: 2 } },
       drawSnowman(),
     ),
   ];

@@ -3,6 +3,7 @@ import {
   createBlob,
   createEllipse,
   createGroup,
+  createPopIn,
   createRectangle,
   createStripes,
   drawFlorets,
@@ -48,7 +49,7 @@ export function drawWineGlass(placement: Placement): SceneNode {
   const bowl = 'M-68,0C-100,70 -60,128 0,130C60,128 100,70 68,0Z';
   const foot = createEllipse({ y: 200, radius: 54, radiusY: 22 });
   return createGroup(
-    { ...placement, enter: { delay: 40, duration: 36, scale: 0, easing: 'overshoot' } },
+    { ...placement, enter: createPopIn(40, { duration: 36 }) },
     drawShadow(foot),
     fillPath(foot, '#dce8f4'),
     strokePath(foot, BLUE[0], { width: 3 }),

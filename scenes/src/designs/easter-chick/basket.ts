@@ -5,6 +5,7 @@ import {
   createDots,
   createGroup,
   createHop,
+  createPopIn,
   createRandom,
   createStripes,
   drawAnemone,
@@ -180,7 +181,7 @@ export const drawEggs = (): SceneNode[] =>
     createGroup(
       {
         pivot: [egg.x ?? 0, 1240],
-        enter: { delay: 20 + index * 8, duration: 36, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(20 + index * 8, { duration: 36 }),
         timeline: { keyframes: createHop({ startFrame: 134 + index * 3, height: 44, duration: 36, squash: 0.03 }) },
       },
       drawEgg(egg),

@@ -95,7 +95,7 @@ export const design: DesignSource = {
   titleColor: CREAM,
   accentColor: YELLOW[2],
   backgroundColor: GARDEN_GREEN,
-  focusY: 920,
+  focusY: 880,
   drawScene: () => [
     drawGarden(),
     drawHandle(),

@@ -5,6 +5,7 @@ import {
   createEllipse,
   createGroup,
   createHeart,
+  createPopIn,
   createPoseHold,
   createRectangle,
   createScallop,
@@ -83,7 +84,7 @@ function drawBird(
     placement,
     createGroup(
       {
-        enter: { delay: 40, duration: 40, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(40),
         timeline: { keyframes: createPoseHold({ startFrame: KISS_FRAME - 30, duration: 140, rotation: 6.5 }) },
       },
       fillPath('M110,-340C160,-344 172,-296 146,-262Q140,-282 112,-282Z', beakColor),

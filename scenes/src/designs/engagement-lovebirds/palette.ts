@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const SKY = '#fdeee4';
 export const CREAM = '#fffaf0';

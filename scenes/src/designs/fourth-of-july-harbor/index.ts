@@ -93,7 +93,7 @@ export const design: DesignSource = {
   accentColor: GOLD[1],
   backgroundColor: NIGHT[0],
   isCover: true,
-  focusY: 1000,
+  focusY: 1130,
   posterFrame: 160,
   drawScene: () => [
     drawSky(),

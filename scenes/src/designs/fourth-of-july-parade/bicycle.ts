@@ -6,6 +6,7 @@ import {
   createGroup,
   createHop,
   createPolygon,
+  createPopIn,
   createScallop,
   createStar,
   drawBlinkingEyes,
@@ -50,7 +51,7 @@ const drawCorgi = (): SceneNode =>
     {
       x: 822,
       y: 900,
-      enter: { delay: 80, duration: 36, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(80, { duration: 36 }),
       oscillate: { rotation: 5, cycles: 2 },
     },
     fillPath('M-70,30Q-76,-50 0,-60Q76,-50 70,30Z', FUR[1]),

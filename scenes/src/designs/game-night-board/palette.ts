@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const FELT = '#0f4a46';
 export const INK = '#14202c';

@@ -4,6 +4,7 @@ import {
   createEllipse,
   createGroup,
   createHop,
+  createPopIn,
   createRectangle,
   drawShadedShape,
   fillPath,
@@ -46,7 +47,7 @@ function drawMovingPawn(): SceneNode {
     {
       x: 330,
       y: 1330,
-      enter: { delay: 70, duration: 30, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(70, { duration: 30 }),
       timeline: { keyframes: [...advance, { frame: 200, x: 306 }, { frame: 232, x: 0 }] },
     },
     createGroup(
@@ -64,10 +65,7 @@ export function drawPawns(): SceneNode[] {
   ];
   return [
     ...pawns.map(([x, y, tones], index) =>
-      createGroup(
-        { x, y, enter: { delay: 50 + index * 8, duration: 30, scale: 0, easing: 'overshoot' } },
-        drawPawn(tones),
-      ),
+      createGroup({ x, y, enter: createPopIn(50 + index * 8, { duration: 30 }) }, drawPawn(tones)),
     ),
     drawMovingPawn(),
   ];

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const PAPER = '#fbe9cc';
 export const CREAM = '#fffaec';

@@ -2,6 +2,7 @@ import {
   createEllipse,
   createGroup,
   createHop,
+  createPopIn,
   drawBrushedShape,
   drawPumpkinBody,
   fillPath,
@@ -48,7 +49,7 @@ export function drawTrickOrTreaters(): SceneNode[] {
     createGroup(
       {
         ...placement,
-        enter: { delay: 64 + index * 12, duration: 36, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(64 + index * 12, { duration: 36 }),
         timeline: {
           keyframes: [
             ...createHop({ startFrame: index * 10, height: 30, duration: 36 }),

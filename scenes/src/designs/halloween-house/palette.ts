@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const SUNSET = '#fbb04c';
 export const IRON = '#21122e';

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const NIGHT = '#2a1a54';
 export const INK = '#140c28';

@@ -8,6 +8,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createPoseHold,
   createRandom,
   drawBerrySprig,
@@ -129,7 +130,7 @@ export function drawOwl(): SceneNode {
     {
       x: 912,
       y: 722,
-      enter: { delay: 60, duration: 36, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(60, { duration: 36 }),
       timeline: { keyframes: createPoseHold({ startFrame: 50, duration: 140, rotation: -10 }) },
     },
     drawShadedShape(body, { tones: PLUM, shadeWidth: 14 }),

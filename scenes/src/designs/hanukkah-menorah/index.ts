@@ -22,7 +22,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { BLUE, createStarOfDavid, CREAM, GOLD, ICE, NAVY, OLIVE } from '../hanukkah-shared/symbols';
+import { BLUE, CREAM, createStarOfDavid, GOLD, ICE, NAVY, OLIVE } from '../hanukkah-shared/symbols';
 import { drawMenorah } from './menorah';
 
 const DEEP_LEAF: Tones = ['#7fb0ea', '#c4dcf6', '#2f68c4'];

@@ -4,6 +4,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createPoseHold,
   createRectangle,
   createScallop,
@@ -21,7 +22,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
-import { BLUE, createStarOfDavid, CREAM, GOLD, ICE, NAVY } from '../hanukkah-shared/symbols';
+import { BLUE, CREAM, createStarOfDavid, GOLD, ICE, NAVY } from '../hanukkah-shared/symbols';
 
 const FLAME: Tones = ['#f5922a', '#ffcf52', '#fffbe6'];
 const ARM_SPACING = 80;
@@ -45,7 +46,7 @@ function drawCandleFlame(placement: Placement, { delay, order }: { delay: number
   return createGroup(
     {
       ...placement,
-      enter: { delay, duration: 14, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(delay, { duration: 14 }),
       timeline: { keyframes: createPoseHold({ startFrame: 20 + order * 16, duration: 50, scale: 1.3 }) },
       oscillate: { rotation: 5, cycles: 3 + (order % 2), phase: order * 0.37 },
     },

@@ -5,6 +5,7 @@ import {
   createEllipse,
   createGroup,
   createHeart,
+  createPopIn,
   createRandom,
   drawBrushedShape,
   drawConfettiPieces,
@@ -102,7 +103,7 @@ function drawOrangeTree(): SceneNode {
   }));
   const fruit = scatterPoints(crown, { count: 9, minDistance: 58 });
   return createGroup(
-    { x: 150, y: 1480, enter: { delay: 20, duration: 44, scale: 0, easing: 'overshoot' } },
+    { x: 150, y: 1480, enter: createPopIn(20, { duration: 44 }) },
     strokePath('M0,-120Q-12,-220 0,-320', '#6c4024', { width: 15 }),
     fillPath(crown, FOLIAGE[0]),
     drawLeaves(leaves, { tones: FOLIAGE }),
@@ -169,7 +170,7 @@ function drawBoxPile(): SceneNode[] {
     [{ x: 940, y: 1194, rotation: -4, scale: 1.05 }, drawHouseplant(TERRACOTTA)],
   ];
   return items.map(([placement, item], index) =>
-    createGroup({ ...placement, enter: { delay: 36 + index * 14, duration: 30, scale: 0, easing: 'overshoot' } }, item),
+    createGroup({ ...placement, enter: createPopIn(36 + index * 14, { duration: 30 }) }, item),
   );
 }
 

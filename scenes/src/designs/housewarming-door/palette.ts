@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const CREAM = '#fff6e4';
 export const INK = '#24303c';

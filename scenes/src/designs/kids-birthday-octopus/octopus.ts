@@ -4,6 +4,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   createRectangle,
   createStripes,
   createTaper,
@@ -126,7 +127,7 @@ function drawHead(): SceneNode[] {
 
 export function drawOctopus(): SceneNode {
   return createGroup(
-    { x: 540, y: 980, enter: { delay: 16, duration: 60, scale: 0, easing: 'overshoot' }, oscillate: { y: 12 } },
+    { x: 540, y: 980, enter: createPopIn(16, { duration: 60 }), oscillate: { y: 12 } },
     drawArm('M-90,140C-200,220 -330,240 -390,160C-420,110 -370,70 -346,104', { tones: FAR_ARM, phase: 0.3 }),
     drawArm('M90,140C200,230 320,250 384,180C420,130 380,80 346,112', { tones: FAR_ARM, phase: 0.8 }),
     drawArm(

@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const WATER = '#c9f0e6';
 export const CREAM = '#fff8e8';

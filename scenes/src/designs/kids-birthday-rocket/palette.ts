@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 export const SPACE = '#171c4f';
 export const CREAM = '#fff4dc';

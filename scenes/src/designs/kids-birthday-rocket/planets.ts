@@ -4,6 +4,7 @@ import {
   createDots,
   createEllipse,
   createGroup,
+  createPopIn,
   createRectangle,
   createScallop,
   drawBrushedShape,
@@ -15,19 +16,16 @@ import {
   samplePath,
   stampPath,
   strokePath,
-  type Entrance,
   type Placement,
   type SceneNode,
   type Tones,
 } from '../../kit';
 import { CREAM, INK, PINK, RED, TEAL, VIOLET, YELLOW } from './palette';
 
-const createPopIn = (delay: number): Entrance => ({ delay, duration: 36, scale: 0, easing: 'overshoot' });
-
 function drawRingedPlanet(): SceneNode {
   const globe = createEllipse({ radius: 130 });
   return createGroup(
-    { x: 970, y: 110, rotation: 22, enter: createPopIn(8), oscillate: { rotation: 3 } },
+    { x: 970, y: 110, rotation: 22, enter: createPopIn(8, { duration: 36 }), oscillate: { rotation: 3 } },
     strokePath('M-230,0A230,56 0 0 1 230,0', PINK[0], { width: 30 }),
     drawBrushedShape(globe, {
       tones: [RED[0], YELLOW[1], YELLOW[2]],
@@ -50,7 +48,7 @@ function drawRingedPlanet(): SceneNode {
 function drawDoughnut(): SceneNode {
   const sprinkles = mapRange(24, (index) => getPolarPoint(index % 2 ? 66 : 92, index * 15));
   return createGroup(
-    { x: 150, y: 740, enter: createPopIn(26), oscillate: { rotation: 14, y: 10 } },
+    { x: 150, y: 740, enter: createPopIn(26, { duration: 36 }), oscillate: { rotation: 14, y: 10 } },
     drawBrushedShape(createEllipse({ radius: 130 }), { tones: ['#b5652f', '#eaa75a', YELLOW[2]], shadeWidth: 12 }),
     drawBrushedShape(createScallop({ x: -3, y: -4, radius: 116, lobeCount: 11, depth: 0.1 }), {
       tones: PINK,
@@ -75,7 +73,7 @@ function drawCrateredMoon(placement: Placement, tones: Tones): SceneNode {
   const craters =
     'M-60,-30a22,22 0 1 0 0,-1ZM10,-50a14,14 0 1 0 0,-1ZM-6,30a28,28 0 1 0 0,-1ZM-62,36a11,11 0 1 0 0,-1Z';
   return createGroup(
-    { ...placement, enter: createPopIn(18), oscillate: { y: 8, phase: (placement.x ?? 0) / 900 } },
+    { ...placement, enter: createPopIn(18, { duration: 36 }), oscillate: { y: 8, phase: (placement.x ?? 0) / 900 } },
     drawBrushedShape(createEllipse({ radius: 100 }), { tones, shadeWidth: 20 }),
     fillPath(craters, tones[0]),
   );

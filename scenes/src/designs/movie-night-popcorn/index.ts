@@ -4,6 +4,7 @@ import {
   createEllipse,
   createGroup,
   createHeart,
+  createPopIn,
   createStar,
   drawPaintedShape,
   fillPath,
@@ -158,10 +159,7 @@ export const design: DesignSource = {
     drawMarquee(),
     drawPoppingKernels(),
     drawBucket(),
-    createGroup(
-      { x: 900, y: 1480, scale: 1, enter: { delay: 44, duration: 40, scale: 0, easing: 'overshoot' } },
-      drawSoda(),
-    ),
+    createGroup({ x: 900, y: 1480, scale: 1, enter: createPopIn(44) }, drawSoda()),
     createGroup({ x: 64, y: 1520, rotation: -6, enter: { delay: 36, x: -340, fade: false } }, drawClapperboard()),
     createGroup(
       { enter: { delay: 56, y: 220, fade: false } },

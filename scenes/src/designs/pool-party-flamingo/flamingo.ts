@@ -3,6 +3,7 @@ import {
   clipLines,
   createEllipse,
   createGroup,
+  createPopIn,
   createTaper,
   createWobble,
   drawBrushedShape,
@@ -50,7 +51,7 @@ function drawPineapple(): SceneNode {
       x: 650,
       y: 1250,
       rotation: 9,
-      enter: { delay: 50, duration: 40, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(50),
       oscillate: { rotation: 4, cycles: 2 },
     },
     drawLeaves(

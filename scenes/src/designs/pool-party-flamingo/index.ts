@@ -4,6 +4,7 @@ import {
   createEllipse,
   createGroup,
   createPathMotion,
+  createPopIn,
   createRandom,
   createScallop,
   createTaper,
@@ -180,7 +181,7 @@ function drawBouncingBall(): SceneNode {
   ];
   return createGroup(
     { timeline: { keyframes, cycles: 2 } },
-    createGroup({ enter: { delay: 86, duration: 30, scale: 0, easing: 'overshoot' }, spin: 720 }, drawBeachBall()),
+    createGroup({ enter: createPopIn(86, { duration: 30 }), spin: 720 }, drawBeachBall()),
   );
 }
 
@@ -193,7 +194,7 @@ export const design: DesignSource = {
   accentColor: '#0d4a44',
   backgroundColor: SUN,
   isCover: true,
-  focusY: 990,
+  focusY: 970,
   posterFrame: 30,
   drawScene: () => [
     drawSky(),

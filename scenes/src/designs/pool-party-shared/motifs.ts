@@ -4,11 +4,11 @@ import {
   createEllipse,
   createRandom,
   createSpline,
+  drawLeaflets,
   fillPath,
   getPolarPoint,
   joinRange,
   mapRange,
-  repeatPath,
   repeatRadially,
   samplePath,
   strokePath,
@@ -20,22 +20,16 @@ import {
 import { AQUA, CREAM, LIME, RED, YELLOW } from './palette';
 
 /** Palm frond along +x with a length of 320. */
-export function drawFrond([dark, base, light]: Tones): SceneNode[] {
+export function drawFrond(tones: Tones): SceneNode[] {
   const stem = 'M0,0Q170,-70 300,30';
-  const createLeaflets = (side: number): string =>
-    repeatPath(
-      'M0,-3L44,-13L100,0L44,10L0,3Z',
-      samplePath(stem, { count: 13, start: 0.12 }).map(({ x, y, angle, t }) => ({
-        x,
-        y,
-        rotation: angle + side * (62 - t * 52),
-        scaleX: 0.62 + Math.sin(t * 2.8) * 0.5,
-      })),
-    );
   return [
-    fillPath(createLeaflets(1), dark),
-    fillPath(createLeaflets(-1), base),
-    brushPath(stem, light, { width: 7, peak: 0.15 }),
+    ...drawLeaflets(samplePath(stem, { count: 13, start: 0.12 }), {
+      leaflet: 'M0,-3L44,-13L100,0L44,10L0,3Z',
+      tones,
+      spread: [62, 10],
+      getScale: (t) => ({ scaleX: 0.62 + Math.sin(t * 2.8) * 0.5 }),
+    }),
+    brushPath(stem, tones[2], { width: 7, peak: 0.15 }),
   ];
 }
 

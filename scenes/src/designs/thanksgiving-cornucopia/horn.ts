@@ -3,10 +3,12 @@ import {
   createEllipse,
   createGroup,
   createHop,
+  createPopIn,
   drawLeaves,
   drawMapleLeaves,
   drawOakLeaves,
   drawPumpkin,
+  drawRoundFruit,
   fillPath,
   mapRange,
   repeatPath,
@@ -112,14 +114,7 @@ function drawWheat(stem: string): SceneNode[] {
 
 function drawGrapeBunch(placement: Placement): SceneNode {
   const grapes = scatterPoints('M-80,0H80L50,120L0,200L-56,110Z', { count: 26, minDistance: 29 });
-  return createGroup(
-    placement,
-    GRAPE.map((color, index) =>
-      strokePath(createDots(grapes.map(([x, y]): Point => [x - index * 4, y - index * 4])), color, {
-        width: [48, 34, 9][index],
-      }),
-    ),
-  );
+  return createGroup(placement, drawRoundFruit(grapes, { tones: GRAPE, diameters: [48, 34, 9], offsets: [4, 8] }));
 }
 
 function drawProduce(): SceneNode[] {
@@ -171,7 +166,7 @@ function drawProduce(): SceneNode[] {
     createGroup(
       {
         pivot: [420, 1080],
-        enter: { delay: 30 + index * 7, duration: 40, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(30 + index * 7),
         timeline: {
           keyframes: createHop({
             startFrame: BOUNCE_FRAME + index * 3,

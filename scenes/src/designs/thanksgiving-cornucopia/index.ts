@@ -11,7 +11,7 @@ import {
   drawPaintedShape,
   drawSprig,
   fillPath,
-  getPolarPoint,
+  getSpiralPoints,
   mapRange,
   repeatPath,
   repeatRadially,
@@ -71,7 +71,7 @@ function drawSunflower(placement: Placement): SceneNode {
     fillPath(repeatRadially(petal, { count: 13, error: 3 }), GOLD[0]),
     fillPath(repeatRadially(transformPath(petal, { scale: 0.92 }), { count: 13, phase: 14, error: 3 }), GOLD[1]),
     fillPath(createBlob({ radius: 44, error: 0.03 }), CHESTNUT[0]),
-    strokePath(createDots(mapRange(26, (index) => getPolarPoint(7 * Math.sqrt(index), index * 137.5))), CHESTNUT[2], {
+    strokePath(createDots(getSpiralPoints(26, { spacing: 7 })), CHESTNUT[2], {
       width: 6,
     }),
   );

@@ -4,6 +4,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPopIn,
   drawBerrySprig,
   drawCloudBank,
   drawMapleLeaves,
@@ -151,7 +152,7 @@ export const drawCornerLeaves = (side: 1 | -1): SceneNode =>
       x: 540 - side * 450,
       y: 90,
       scaleX: side,
-      enter: { delay: 20 + side * 8, duration: 44, scale: 0, easing: 'overshoot' },
+      enter: createPopIn(20 + side * 8, { duration: 44 }),
     },
     drawOakLeaves(
       [

@@ -1,4 +1,4 @@
-import { type DesignSource } from '../../kit';
+import type { DesignSource } from '../../kit';
 import {
   drawBlowingLeaves,
   drawClouds,

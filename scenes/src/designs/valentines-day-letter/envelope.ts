@@ -6,6 +6,7 @@ import {
   createEllipse,
   createGroup,
   createHeart,
+  createPopIn,
   createPoseHold,
   drawAnemone,
   drawBrushedShape,
@@ -79,7 +80,7 @@ export function drawEnvelopeFront(): SceneNode[] {
       {
         x: 540,
         y: 1240,
-        enter: { delay: 80, duration: 30, scale: 0, easing: 'overshoot' },
+        enter: createPopIn(80, { duration: 30 }),
         timeline: { cycles: 2, keyframes: [1, 1.14, 1, 1.1, 1].map((scale, index) => ({ frame: index * 11, scale })) },
       },
       strokePath(createDots(samplePath(createHeart({ radius: 78, y: 14 }), { count: 25 })), PAPER, { width: 28 }),

@@ -1,4 +1,4 @@
-import { type DesignSource } from '../../kit';
+import type { DesignSource } from '../../kit';
 import { drawBouquet, drawEnvelopeBack, drawEnvelopeFront, drawEscapingHearts, drawLetter } from './envelope';
 import { LEAF, LILAC, MINT, PAPER, RED } from './palette';
 import { drawAirmailBorder, drawChocolates, drawSnail, drawStamp } from './post';

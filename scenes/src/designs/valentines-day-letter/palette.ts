@@ -1,4 +1,4 @@
-import { type Tones } from '../../kit';
+import type { Tones } from '../../kit';
 
 /** Loop frame at which the snail's valentine lands in the bouquet. */
 export const DELIVERY_FRAME = 110;
