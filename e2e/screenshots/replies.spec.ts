@@ -74,6 +74,15 @@ test('loading and failure', async ({ openDevice }) => {
   await saveScreenshot(page, 'replies-failed');
 });
 
+test('expired session', async ({ openDevice }) => {
+  const host = await createAnsweredHost();
+  const page = await openDevice({ host, path: '/replies' });
+  await expect(page.getByRole('heading', { name: /\d+ coming/ })).toBeVisible();
+  await host.api.POST('/auth/logout');
+  await expect(page.getByText('Sign in again to see new replies.')).toBeVisible();
+  await saveScreenshots(page, 'replies-expired', ['phone', 'small', 'tablet', 'flatFold']);
+});
+
 test('replies', async ({ openDevice }) => {
   const page = await openDevice({ host: await createAnsweredHost(), path: '/replies' });
   await expect(page.getByRole('heading', { name: '16 coming' })).toBeVisible();

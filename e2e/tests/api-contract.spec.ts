@@ -52,6 +52,13 @@ for (const [name, createTransport] of Object.entries(TRANSPORTS)) {
       expect(event).toMatchObject({ status: 'draft', revision: 1, guestsRevision: 0, guests: [], linksIssuedAt: null });
     });
 
+    test('a summary is the event without its guests', async () => {
+      const { id: eventId } = await createSentEvent(host, [{ name: 'Ann Lee' }]);
+      const { guests: _guests, ...expectedSummary } = await getEvent(eventId);
+      const { data } = await host.api.GET('/events/{eventId}/summary', { params: { path: { eventId } } });
+      expect(data).toEqual(expectedSummary);
+    });
+
     test('a retried save succeeds and keeps the revision', async () => {
       const id = randomUUID();
       await saveList(id, 0, 'Family');
