@@ -9,4 +9,3 @@ export const ORANGE: Tones = ['#dc6418', '#fb9424', '#ffd070'];
 export const YELLOW: Tones = ['#ee9c14', '#ffc62c', '#ffee9c'];
 export const BLUE: Tones = ['#1c3480', '#2c54b4', '#98b8f0'];
 export const LEAF: Tones = ['#17503c', '#2f7e50', '#94c878'];
-export const CHINA: Tones = ['#c8ccdc', CREAM, '#ffffff'];

@@ -96,6 +96,6 @@ export const design: DesignSource = {
   accentColor: GOLD[2],
   backgroundColor: OXBLOOD,
   isCover: true,
-  focusY: 1030,
+  focusY: 990,
   drawScene,
 };

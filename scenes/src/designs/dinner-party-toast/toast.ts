@@ -15,7 +15,6 @@ import {
 } from '../../kit';
 import { GOLD, RED_WINE, TEAL, WHITE_WINE } from './palette';
 
-const CLINK_FRAME = 90;
 const BOWL = 'M-50,-290C-74,-230 -80,-146 -6,-122H6C80,-146 74,-230 50,-290Z';
 /** Scale of each row of seats; 1 is the front edge of the canvas. */
 const SEAT_DEPTHS = [0.37, 0.52, 0.76];
@@ -48,7 +47,7 @@ const drawPlate = (): SceneNode[] => [
 ];
 
 function drawChair(): SceneNode[] {
-  const back = 'M0,120V-150C0,-330 130,-300 130,-130V180';
+  const back = 'M0,120V-150C0,-330 130,-300 130,-130V420M130,200L0,130';
   const cane = 'M0,-40V-150C0,-330 130,-300 130,-130V0Z';
   return [
     fillPath(cane, GOLD[0]),
@@ -74,7 +73,7 @@ export const drawPlates = (): SceneNode[] =>
     ),
   );
 
-/** The glasses of each row rise and meet above the table. */
+/** The glasses of each row rise and meet above the table, one row after another. */
 export const drawGlasses = (): SceneNode[] =>
   mapSeats((depth, side, row) =>
     createGroup(
@@ -83,8 +82,8 @@ export const drawGlasses = (): SceneNode[] =>
         {
           timeline: {
             keyframes: createPoseHold({
-              startFrame: CLINK_FRAME - 50 - row * 8,
-              duration: 150,
+              startFrame: 140 - row * 66,
+              duration: 100,
               x: -110,
               y: -330,
               rotation: -14,

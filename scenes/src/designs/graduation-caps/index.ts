@@ -95,7 +95,7 @@ export const design: DesignSource = {
   accentColor: BRICK[0],
   backgroundColor: SKY,
   isCover: true,
-  focusY: 850,
+  focusY: 810,
   drawScene: () => [
     drawSky(),
     createGroup(

@@ -172,7 +172,7 @@ function drawHatchling(): SceneNode {
 
 export const design: DesignSource = {
   occasionId: 'kids-birthday',
-  name: 'Party-saurus',
+  name: 'Birthday roar',
   description:
     'A green dinosaur in a party hat roars out the sparkler on a cake in the jungle, and a volcano erupts with confetti.',
   titleColor: JUNGLE[1],

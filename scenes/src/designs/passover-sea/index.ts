@@ -274,6 +274,6 @@ export const design: DesignSource = {
   titleColor: '#17487e',
   accentColor: '#8e2838',
   backgroundColor: SKY,
-  focusY: 1080,
+  focusY: 1170,
   drawScene,
 };

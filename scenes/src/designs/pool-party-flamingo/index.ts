@@ -194,7 +194,7 @@ export const design: DesignSource = {
   accentColor: '#0d4a44',
   backgroundColor: SUN,
   isCover: true,
-  focusY: 970,
+  focusY: 950,
   posterFrame: 30,
   drawScene: () => [
     drawSky(),
