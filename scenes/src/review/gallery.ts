@@ -40,5 +40,5 @@ const sheet = sharp({ create: { ...size, channels: 3, background: '#f2f0ea' } })
   (await Promise.all(entries.map(createTile))).flat(),
 );
 const path = join(values.docs ? join(PACKAGE_DIRECTORY, '../docs/images') : REVIEW_DIRECTORY, 'gallery.jpg');
-writeFileAtomically(path, await sheet.jpeg({ quality: 78, mozjpeg: true }).toBuffer());
+writeFileAtomically(path, await sheet.jpeg({ quality: 55, mozjpeg: true }).toBuffer());
 console.log(`${path}: ${entries.length} designs`);
