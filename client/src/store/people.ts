@@ -39,5 +39,11 @@ export function createHasLinkPredicate(target: PeopleTarget): (person: StoredPer
   const hasIssuedLinks = target.kind === 'event' && eventStore.getRecord(target.id)?.base.metadata?.linksIssuedAt;
   const serverGuests = hasIssuedLinks ? (guestsStore.getRecord(target.id)?.base.content.guests ?? []) : [];
   const guestIds = new Set(serverGuests.map(({ id }) => id));
-  return (person) => guestIds.has(person.id) || person.source === 'group';
+  return (person) => guestIds.has(person.id);
+}
+
+/** Returns a predicate for the guests whom a merge of duplicates must keep. */
+export function createIsProtectedPredicate(target: PeopleTarget): (person: StoredPerson) => boolean {
+  const hasLink = createHasLinkPredicate(target);
+  return (person) => hasLink(person) || person.source === 'group';
 }

@@ -1,7 +1,7 @@
-import { pressControl, typeText } from '@test/interactions';
 import { act, screen } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
 import { renderEditor, waitForSync } from '@test/editor';
+import { pressControl, typeText } from '@test/interactions';
 import { createGuest, deleteOnOtherDevice } from '@test/sync';
 
 import { editGuests } from '@/store/guests';

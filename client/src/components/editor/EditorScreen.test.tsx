@@ -1,8 +1,8 @@
-import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
 import { renderEditor, waitForSync } from '@test/editor';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
+import { pressControl, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 import { getOccasion } from '@/lib/catalog';

@@ -1,6 +1,6 @@
-import { pressControl, typeText } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 import { renderEditor } from '@test/editor';
+import { pressControl, typeText } from '@test/interactions';
 
 const SALAD = { id: 'salad', name: 'Green salad', quantityNeeded: 2 };
 const PIE = { id: 'pie', name: 'Pie', quantityNeeded: 1 };

@@ -1,8 +1,8 @@
-import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device } from '@test/device';
 import { renderEditor } from '@test/editor';
 import { getInstantInDays } from '@test/fakeApi';
+import { pressControl, typeText } from '@test/interactions';
 
 // 18:00 to 21:00 in New York.
 const EVENING = { startAt: '2099-07-17T22:00:00.000Z', endAt: '2099-07-18T01:00:00.000Z' };

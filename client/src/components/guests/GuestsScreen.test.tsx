@@ -1,5 +1,5 @@
-import { fillFields, pressControl } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillFields, pressControl } from '@test/interactions';
 
 import { createDraft, keepDraft } from '@/store/events';
 import { seedEvent, signInToFakeApi } from '@test/fakeApi';
@@ -87,6 +87,13 @@ describe('the free limit', () => {
 });
 
 describe('editing', () => {
+  it('offers Undo for a group-link guest copied into a draft, who has no link yet', async () => {
+    await renderGuestsScreen({ guests: [{ ...ann, source: 'group' }] });
+    await pressControl(/^Ann Lee, /);
+    await pressControl('Remove');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('saves a personal note', async () => {
     const { event } = await renderGuestsScreen({ guests: [ann] });
     await pressControl('Add note for Ann Lee');

@@ -1,5 +1,5 @@
-import { fillFields, pressControl } from '@test/interactions';
 import { act, screen } from '@testing-library/react-native';
+import { fillFields, pressControl } from '@test/interactions';
 
 import { getContent } from '@/lib/sync/document';
 import { createList, getList, listStore } from '@/store/lists';

@@ -1,7 +1,7 @@
-import { pressControl, typeText } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 import { renderEditor, waitForSync } from '@test/editor';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
+import { pressControl, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 import { getOccasion } from '@/lib/catalog';

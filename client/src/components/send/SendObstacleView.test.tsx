@@ -1,9 +1,12 @@
-import { pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 import { setDevSettings } from '@test/device';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';
+import { pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { ANN, renderSend } from '@test/sendScreen';
+import { createGuest, startWithEvent } from '@test/sync';
+
+import { editGuests } from '@/store/guests';
 
 it('leads a draft without a title back to the editor', async () => {
   const { event, view } = await renderSend({ title: ' ' });
@@ -41,4 +44,15 @@ it('continues a second free event after the purchase', async () => {
   await pressControl(/^Unlock All for/);
   await pressControl('Continue');
   expect(await screen.findByRole('button', { name: 'Text Ann' })).toBeOnTheScreen();
+});
+
+it('sends to the chosen guests after the server refuses a fourth', async () => {
+  const { event } = await startWithEvent();
+  editGuests(event.id, () => ['Ann', 'Bo', 'Cy', 'Dee'].map(createGuest));
+  await renderApp(`/event/${event.id}/send`);
+  await advanceTime(0);
+  await pressControl('Choose 3 to keep');
+  await pressControl(/^Dee/, 'checkbox');
+  await pressControl('Keep 1 guest');
+  expect(screen.getByRole('button', { name: 'Dee, Up next' })).toBeOnTheScreen();
 });

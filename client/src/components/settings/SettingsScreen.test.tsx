@@ -1,5 +1,5 @@
-import { pressControl, typeText } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, typeText } from '@test/interactions';
 
 import { createList, listStore } from '@/store/lists';
 import { expireSession, useSessionStore } from '@/store/session';

@@ -1,5 +1,5 @@
-import { pressControl, typeText } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, typeText } from '@test/interactions';
 
 import { device, setDevSettings } from '@test/device';
 import { getInstantInDays, seedEvent, signInToFakeApi } from '@test/fakeApi';

@@ -9,7 +9,14 @@ import type { PersonError } from '@/lib/guests/validatePerson';
 import { formatCount } from '@/lib/text';
 import { confirm } from '@/store/confirm';
 import { addMergeReports } from '@/store/mergeReports';
-import { createHasLinkPredicate, editPeople, getPeople, type PeopleTarget, type StoredPerson } from '@/store/people';
+import {
+  createHasLinkPredicate,
+  createIsProtectedPredicate,
+  editPeople,
+  getPeople,
+  type PeopleTarget,
+  type StoredPerson,
+} from '@/store/people';
 import { showToast } from '@/store/toast';
 
 import { exceedsFreeLimit, resolveFreeLimit } from './freeGuestLimit';
@@ -23,7 +30,7 @@ export function createStoredPerson({ name, phone, email }: Person, source?: Gues
 }
 
 function mergePeople(target: PeopleTarget, people: StoredPerson[]): MergeResult<StoredPerson> {
-  return mergeDuplicateGuests(people, { isProtected: createHasLinkPredicate(target) });
+  return mergeDuplicateGuests(people, { isProtected: createIsProtectedPredicate(target) });
 }
 
 function saveMergedPeople(target: PeopleTarget, people: StoredPerson[]): MergeResult<StoredPerson> {
@@ -91,11 +98,11 @@ export async function addPeople(target: PeopleTarget, people: Person[], source: 
 export function savePerson(target: PeopleTarget, personId: string, changes: Required<Person>): PersonError[] {
   const people = getPeople(target);
   const original = people.find(({ id }) => id === personId);
-  const hasLink = createHasLinkPredicate(target);
+  const isProtected = createIsProtectedPredicate(target);
   const errors = CONTACT_FIELDS.flatMap((field): PersonError[] => {
     const key = getContactKey(changes, field);
-    if (!original || !hasLink(original) || key === null || key === getContactKey(original, field)) return [];
-    const owner = people.find((person) => hasLink(person) && getContactKey(person, field) === key);
+    if (!original || !isProtected(original) || key === null || key === getContactKey(original, field)) return [];
+    const owner = people.find((person) => isProtected(person) && getContactKey(person, field) === key);
     if (!owner) return [];
     const message = `${owner.name} already has this ${field === 'phone' ? 'number' : 'email'} and their own link`;
     return [{ field, reason: `invalid_${field}`, message }];

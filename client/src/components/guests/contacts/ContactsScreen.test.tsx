@@ -1,5 +1,5 @@
-import { fillFields, pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
+import { fillFields, pressControl } from '@test/interactions';
 
 import { device, setDevSettings } from '@test/device';
 import { renderGuestsScreen } from '@test/guests';

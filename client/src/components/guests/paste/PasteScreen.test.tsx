@@ -1,5 +1,5 @@
-import { fillFields, pressControl } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
+import { fillFields, pressControl } from '@test/interactions';
 
 import { getDeviceServices } from '@/device/services';
 import { renderGuestsScreen } from '@test/guests';
