@@ -34,6 +34,11 @@ import { EventSummary } from './EventSummary';
 import { MissingEventScreen } from './MissingEventScreen';
 
 const CARD_WIDTH_RATIO = 0.4;
+const SHORTCUTS = [
+  { label: 'Edit', icon: PencilLine, screenName: 'edit' },
+  { label: 'Guests', icon: Users, screenName: 'guests' },
+  { label: 'Send', icon: Send, screenName: 'send' },
+] as const;
 
 export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElement {
   const event = useEventListing(eventId);
@@ -75,30 +80,16 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactElem
       ) : (
         <>
           <View style={styles.actions}>
-            <Button
-              label="Edit"
-              icon={PencilLine}
-              variant="wash"
-              size="small"
-              onPress={() => openEventScreen(eventId, 'edit')}
-              style={styles.shortcut}
-            />
-            <Button
-              label="Guests"
-              icon={Users}
-              variant="wash"
-              size="small"
-              onPress={() => openEventScreen(eventId, 'guests')}
-              style={styles.shortcut}
-            />
-            <Button
-              label="Send"
-              icon={Send}
-              variant="wash"
-              size="small"
-              onPress={() => openEventScreen(eventId, 'send')}
-              style={styles.shortcut}
-            />
+            {SHORTCUTS.map(({ screenName, ...button }) => (
+              <Button
+                key={screenName}
+                {...button}
+                variant="wash"
+                size="small"
+                onPress={() => openEventScreen(eventId, screenName)}
+                style={styles.shortcut}
+              />
+            ))}
           </View>
           <EventProgress event={event} />
         </>

@@ -21,7 +21,7 @@ import { UnlockBenefits } from './UnlockBenefits';
 const TEXT_MAX_WIDTH = 340;
 
 const MIN_FAN_HEIGHT = 120;
-/** Below this height the benefits take the artwork's room. */
+/** Below this height, in points of unscaled text, the benefits take the artwork's room. */
 const SHORT_WINDOW_HEIGHT = 640;
 const UNLOCKED_TEXT = {
   title: 'Everything’s unlocked',
@@ -33,7 +33,8 @@ export function UnlockScreen(): ReactElement {
   const isUnlocked = useAccount()?.unlocked ?? false;
   const { title, message } = isUnlocked ? UNLOCKED_TEXT : describeUnlockReason(reason);
   const hasAside = useAsideWidth() > 0;
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / Math.max(1, fontScale) < SHORT_WINDOW_HEIGHT;
   const cardFan = <FittedCardFan centerDesignId="barbecue-dusk" minHeight={MIN_FAN_HEIGHT} />;
   const canChoose = reason.kind === 'guests' && reason.canChoose;
 
