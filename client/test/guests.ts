@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { getGuests } from '@/store/guests';
 
 import { seedEvent, signInToFakeApi } from './fakeApi';
