@@ -9,86 +9,22 @@ import {
   createStar,
   drawBrushedShape,
   drawFlame,
-  drawPaintedShape,
   drawShadedShape,
-  drawTwinkle,
   fillPath,
   intersectPaths,
   mirrorPath,
   samplePath,
   strokePath,
-  transformPath,
-  type SceneChild,
   type SceneNode,
 } from '../../kit';
 import { CANDLELIGHT, ORANGE } from '../halloween-shared/motifs';
-import { BONE, BREW, PINK, POT, VAPOR, VIOLET, WOOD } from './palette';
-
-export function drawVapor(): SceneChild[] {
-  const cloud =
-    'M400,970C420,900 560,900 540,830C526,786 460,800 420,760C330,790 240,730 250,640C160,640 110,560 150,480C80,420 100,300 170,270C160,170 260,100 350,130C400,50 520,50 570,100C660,50 770,90 790,150C890,140 960,230 920,310C990,370 980,480 910,520C920,610 840,670 760,650C770,690 730,730 690,740C740,850 600,880 570,970Z';
-  const curls =
-    'M260,636c-10,-50 60,-70 76,-30s-34,44 -36,16M756,646c10,-50 -50,-76 -72,-40s26,50 34,22M350,134c-10,30 10,50 36,46M788,152c0,26 -20,40 -44,34';
-  return [
-    createGroup(
-      { pivot: [540, 520], oscillate: { scale: 0.015, rotation: 1.2 } },
-      drawPaintedShape(transformPath(cloud, { scale: 1.08, x: -43, y: -38 }), { color: '#2c7058', markCount: 40 }),
-    ),
-    drawPaintedShape(cloud, { color: VAPOR[2], markCount: 40 }),
-    fillPath(
-      intersectPaths(
-        'M100,560C240,520 320,600 380,620C460,560 560,600 600,640C680,560 820,560 980,480V1000H100Z',
-        cloud,
-      ),
-      VAPOR[1],
-    ),
-    fillPath(intersectPaths('M300,800C380,710 460,720 520,770C600,780 640,700 780,690V1000H300Z', cloud), VAPOR[0]),
-    fillPath(
-      createDryBrush('M170,560C260,520 320,600 380,620C460,560 560,600 600,640C680,560 820,560 900,510', {
-        spread: 44,
-        count: 40,
-        length: 110,
-        width: 6,
-      }),
-      VAPOR[1],
-    ),
-    fillPath(
-      createDryBrush('M470,960C520,900 620,880 590,790M530,960C580,880 700,840 650,740', {
-        spread: 36,
-        count: 12,
-        length: 130,
-        width: 7,
-      }),
-      VAPOR[2],
-    ),
-    [
-      [330, 680, 26],
-      [700, 690, 22],
-      [560, 660, 16],
-      [820, 590, 18],
-      [200, 570, 16],
-      [540, 130, 22],
-    ].map(([x, y, radius], index) => drawTwinkle({ x, y, radius, color: index % 2 ? VIOLET[1] : PINK[1] })),
-    fillPath(createCrescent(cloud, { x: -22, y: -34 }), VAPOR[1]),
-    brushPath(curls, VAPOR[0], { width: 12 }),
-    createGroup(
-      { pivot: [540, 980], oscillate: { rotation: 3, cycles: 2 } },
-      brushPath(
-        'M600,970C700,920 810,880 796,800S700,790 752,816M380,970C420,900 400,840 350,836S320,890 356,876',
-        VAPOR[0],
-        { width: 24, peak: 0.35 },
-      ),
-    ),
-  ];
-}
+import { BONE, BREW, PINK, POT, VIOLET, WOOD } from './palette';
 
 function drawBubbles(): SceneNode[] {
   return [
     [-150, 30],
-    [-60, 20],
-    [40, 36],
-    [130, 24],
-    [-10, 16],
+    [-90, 20],
+    [170, 30],
     [180, 18],
   ].map(([x, radius], index) =>
     createGroup(

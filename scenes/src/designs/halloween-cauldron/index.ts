@@ -1,27 +1,29 @@
 import { type DesignSource } from '../../kit';
-import { drawCauldron, drawVapor } from './cauldron';
+import { drawCauldron } from './cauldron';
 import { drawCellar, drawHerbs, drawShelves, drawSpellBook, drawSpider, drawToadstools, drawWeb } from './cellar';
-import { VAPOR } from './palette';
+import { BONE, BREW, NIGHT } from './palette';
 import { drawToad } from './toad';
+import { drawVapor, drawWindow } from './vapor';
 
 export const design: DesignSource = {
   occasionId: 'halloween',
   name: 'Witch’s brew',
   description:
-    'A cauldron stirs itself under a cloud of green vapor, between shelves of potions, while a toad in a witch’s hat catches a moth.',
-  titleColor: '#3c1c64',
-  accentColor: '#1c4c3c',
-  backgroundColor: VAPOR[2],
-  focusY: 1100,
+    'A smiling ghost rises from a cauldron in curls of green vapor, under a moonlit window, while a toad in a witch’s hat catches a moth.',
+  titleColor: BONE,
+  accentColor: BREW[2],
+  backgroundColor: NIGHT,
+  focusY: 890,
   posterFrame: 70,
   drawScene: () => [
     drawCellar(),
     drawWeb({}),
     drawWeb({ x: 1080, rotation: 90, scale: 0.85 }),
-    drawVapor(),
+    drawWindow(),
     drawHerbs(),
     drawSpider(),
     drawShelves(),
+    drawVapor(),
     drawCauldron(),
     drawSpellBook(),
     drawToad(),

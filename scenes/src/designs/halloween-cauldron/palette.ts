@@ -1,6 +1,7 @@
 import { type Tones } from '../../kit';
 
 export const CELLAR = '#10343c';
+export const NIGHT = '#281850';
 export const INK = '#10142c';
 export const BONE = '#fbf0d4';
 export const VAPOR: Tones = ['#8cc85c', '#bce078', '#e4f4b0'];

@@ -33,7 +33,7 @@ import {
   type Tones,
 } from '../../kit';
 import { BLUE, BLUSH, CREAM, MUSTARD, NIGHT, ROOF, TEAL, TREE, WOOD } from './palette';
-import { drawMover } from './people';
+import { drawMovers } from './people';
 import { createWall, drawBedroom, drawKitchen, drawLivingRoom, drawStudy } from './rooms';
 import { FOLIAGE } from '../housewarming-shared/belongings';
 
@@ -183,7 +183,7 @@ function drawLanterns(): SceneNode[] {
 }
 
 function drawGarden(): SceneChild[] {
-  const pickets = mapRange(24, (index) => ({ x: index * 47, y: 1620 })).filter(({ x }) => x < 480 || x > 920);
+  const pickets = mapRange(24, (index) => ({ x: index * 47, y: 1620 })).filter(({ x }) => x < 200 || x > 840);
   const leafTones: Tones = [TREE[1], TREE[2], TEAL[2]];
   return [
     fillPath(
@@ -192,8 +192,7 @@ function drawGarden(): SceneChild[] {
       ),
       '#a89c84',
     ),
-    strokePath('M0,1560H470M940,1560H1080', '#c8c0b0', { width: 12 }),
-    drawMover(),
+    strokePath('M0,1560H190M846,1560H1080', '#c8c0b0', { width: 12 }),
     fillPath(repeatPath('M-14,0V-90L0,-108L14,-90V0Z', pickets), CREAM),
     createGroup(
       { enter: { delay: 0, y: -300, fade: false }, oscillate: { x: 5 } },
@@ -219,7 +218,7 @@ function drawGarden(): SceneChild[] {
         drawSpike(stem, { rowCount: 11, floretLength: 40, tones: index % 2 ? BLUE : BLUSH, stemColor: TREE[2] }),
       ),
       drawLeaves(
-        [0, 70, 150, 230, 300, 380, 460, 940, 1010, 1080].map((x) => ({
+        [0, 70, 150, 860, 940, 1010, 1080].map((x) => ({
           x,
           y: 1650,
           rotation: -90 + Math.sin(x) * 40,
@@ -231,8 +230,7 @@ function drawGarden(): SceneChild[] {
         [
           [60, 1570],
           [150, 1596],
-          [250, 1580],
-          [390, 1596],
+          [870, 1596],
           [950, 1576],
           [1020, 1590],
         ],
@@ -246,11 +244,12 @@ export const design: DesignSource = {
   occasionId: 'housewarming',
   name: 'Lights on',
   description:
-    'A house at dusk, open like a dollhouse. The rooms light up one by one, a wall gets painted and an armchair is hoisted upstairs.',
+    'A house at dusk, open like a dollhouse. A couple carries in a rolled rug while a wall gets painted and a child bounces on the bed.',
   titleColor: CREAM,
   accentColor: MUSTARD[1],
   backgroundColor: NIGHT,
   focusY: 1150,
+  posterFrame: 105,
   drawScene: () => [
     drawDusk(),
     drawHoist(),
@@ -268,6 +267,7 @@ export const design: DesignSource = {
       scale: 0.42,
     }),
     drawGarden(),
+    drawMovers(),
     drawLanterns(),
   ],
 };

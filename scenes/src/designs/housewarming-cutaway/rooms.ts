@@ -26,7 +26,7 @@ import {
   type SceneNode,
 } from '../../kit';
 import { BLUE, BLUSH, CREAM, INK, MUSTARD, ROOF, TEAL, WOOD } from './palette';
-import { drawPainter } from './people';
+import { drawChild, drawPainter } from './people';
 import { drawHouseplant, drawMovingBox } from '../housewarming-shared/belongings';
 
 const LEAF_PAINT = '#5c9060';
@@ -137,6 +137,7 @@ export function drawBedroom(): SceneChild[] {
     fillPath(mirrorPath('M126,-266H172Q168,-214 144,-194L154,-138H126Z', { axisX: 210 }), TEAL[1]),
     strokePath('M32,-2V-170M336,-2V-116M32,-36H336', WOOD[0], { width: 14 }),
     fillPath('M40,-96H140V-40H40Z' + createBlob({ x: 80, y: -112, radius: 42, radiusY: 22 }), CREAM),
+    createGroup({ x: 290, y: -98 }, drawChild()),
     fillPath(quilt, CREAM),
     ...[0, 90].map((rotation) => fillPath(createStripes(quilt, { width: 16, rotation }), ROOF[1], { opacity: 0.6 })),
     createGroup({ x: 368, scale: 0.5 }, drawHouseplant(BLUE)),
@@ -150,7 +151,7 @@ export const drawStudy = (): SceneChild[] => [
     '#94b884',
   ),
 
-  createGroup({ x: 256, scale: 0.92 }, drawPainter()),
+  createGroup({ x: 256 }, drawPainter()),
   fillPath('M20,-230H130V0H20Z', WOOD[0]),
   ...[ROOF[1], MUSTARD[1], CREAM, TEAL[1]].map((color, colorIndex) =>
     strokePath(

@@ -20,7 +20,7 @@ import {
   type SceneChild,
   type SceneNode,
 } from '../../kit';
-import { AQUA, CREAM, GOLD, MIDNIGHT, PINK, STRIKE_FRAME, VIOLET } from './palette';
+import { AQUA, CREAM, GOLD, PINK, STRIKE_FRAME, VIOLET } from './palette';
 
 interface FireworkOptions {
   x: number;
@@ -32,14 +32,14 @@ interface FireworkOptions {
 const FIREWORKS: FireworkOptions[] = [
   { x: 76, y: 90, radius: 180, colors: [GOLD[1], CREAM] },
   { x: 1010, y: 100, radius: 176, colors: [PINK, GOLD[2]] },
-  { x: 110, y: 690, radius: 190, colors: [PINK, CREAM] },
-  { x: 966, y: 700, radius: 200, colors: [GOLD[1], AQUA] },
+  { x: 190, y: 720, radius: 190, colors: [PINK, CREAM] },
+  { x: 890, y: 720, radius: 200, colors: [GOLD[1], AQUA] },
   { x: 1020, y: 400, radius: 124, colors: [AQUA, CREAM] },
   { x: 56, y: 410, radius: 118, colors: [VIOLET, GOLD[2]] },
   { x: 400, y: 40, radius: 116, colors: [AQUA, VIOLET] },
   { x: 690, y: 56, radius: 106, colors: [GOLD[2], PINK] },
-  { x: 90, y: 980, radius: 110, colors: [GOLD[2], AQUA] },
-  { x: 1000, y: 1000, radius: 104, colors: [CREAM, PINK] },
+  { x: 130, y: 1000, radius: 110, colors: [GOLD[2], AQUA] },
+  { x: 950, y: 1020, radius: 104, colors: [CREAM, PINK] },
 ];
 
 /** Rays that thicken towards their tips and sag under gravity. */
@@ -112,46 +112,34 @@ function drawHouses(
           clipLines(transformPath(gables[index % 3], { x, y }), `M${x - 70},${y - 30}h140v86h-140Z`),
         )
         .join(''),
-      '#d8d4f8',
+      '#a890d8',
       { width: 8 },
     ),
     strokePath(createDots(windows, { deltaX: 0, deltaY: 24 }), windowColor, { width: 15, cap: 'butt' }),
   ];
 }
 
-export const drawDistantTown = (): SceneNode[] =>
+export const drawTown = (): SceneNode[] =>
   drawHouses(
     [
       [30, 1170],
       [146, 1130],
-      [250, 1200],
-      [836, 1190],
+      [256, 1200],
+      [366, 1240],
+      [720, 1230],
+      [830, 1190],
       [942, 1140],
       [1056, 1180],
     ],
-    { color: '#342c7c', windowColor: '#c884b8' },
-  );
-
-export const drawNearTown = (): SceneNode =>
-  createGroup(
-    { enter: { delay: 14, duration: 50, y: 340, fade: false } },
-    drawHouses(
-      [
-        [50, 1340],
-        [168, 1400],
-        [912, 1390],
-        [1032, 1330],
-      ],
-      { color: MIDNIGHT, windowColor: GOLD[1] },
-    ),
+    { color: '#48348c', windowColor: '#7c58ac' },
   );
 
 export const drawConfetti = (): SceneNode[] =>
   [1, -1].map((side) =>
     createGroup(
       {
-        x: 540 + side * 220,
-        y: 1440,
+        x: 540 + side * 170,
+        y: 1340,
         scaleX: side,
         timeline: { keyframes: createBurst({ startFrame: STRIKE_FRAME, duration: 164, y: 50 }) },
       },

@@ -5,6 +5,7 @@ import {
   createDryBrush,
   createEllipse,
   createGroup,
+  createPathMotion,
   createRandom,
   createStar,
   drawPaintedBand,
@@ -56,7 +57,7 @@ const WAVE_LAYERS: WaveLayer[] = [
 function drawCloud(placement: Placement): SceneNode {
   const cloud = 'M-220,50C-230,0 -170,-20 -136,4C-140,-70 -30,-96 10,-30C50,-66 124,-40 120,8C160,-6 210,16 214,50Z';
   return createGroup(
-    { ...placement, oscillate: { x: 12 } },
+    placement,
     fillPath(cloud + createDryBrush('M-260,58H290', { spread: 30, count: 14, length: 170, width: 9 }), '#f3a088'),
     fillPath(createCrescent(cloud, { x: 10, y: 26 }), FOAM),
   );
@@ -86,14 +87,12 @@ function drawSky(): SceneNode[] {
       [1000, 130, -1.05],
       [690, 30, 0.8],
     ].map(([x, y, scaleX]) => drawCloud({ x, y, scaleX })),
-    ...[
-      [440, 610, 1],
-      [650, 580, 0.8],
-      [590, 640, 0.6],
-      [420, 120, 1.1],
-      [490, 84, 0.7],
-    ].map(([x, y, scale]) =>
-      createGroup({ x, y, scale, oscillate: { scaleY: 0.5, cycles: 4, phase: scale * 2 } }, fillPath(gull, '#8a4a5c')),
+    fillPath(
+      repeatPath(gull, [
+        { x: 420, y: 120, scale: 1.1 },
+        { x: 490, y: 84, scale: 0.7 },
+      ]),
+      '#8a4a5c',
     ),
   ];
 }
@@ -211,7 +210,7 @@ function drawWall(side: number): SceneNode {
             easing: 'inOut',
             fade: false,
           },
-          oscillate: { scaleY: 0.02, cycles: 2, phase: index * 0.2 + side * 0.25 },
+          oscillate: { scaleY: 0.04, cycles: 2, phase: index * 0.2 + side * 0.25 },
         },
         drawWave(layer),
         schools[index].map(([x, y], order) =>
@@ -230,6 +229,27 @@ function drawWall(side: number): SceneNode {
     ),
   );
 }
+
+/** Three fish leap from the left wall to the right one. */
+const drawLeapingFish = (): SceneNode[] =>
+  [0, 19, 36].map((delay, index) =>
+    createGroup(
+      {
+        timeline: {
+          keyframes: createPathMotion('M160,900C340,480 740,480 920,900', {
+            duration: 150,
+            orient: true,
+            easing: 'linear',
+          }),
+          delay,
+        },
+      },
+      createGroup(
+        { scale: 0.9 - index * 0.14, enter: { delay: 80, duration: 20, scale: 0 } },
+        drawFish(index % 2 ? REED : CORAL),
+      ),
+    ),
+  );
 
 function drawShore(): SceneNode {
   const shell = 'M0,30L-40,-6C-44,-52 44,-52 40,-6Z';
@@ -253,13 +273,14 @@ function drawShore(): SceneNode {
     ),
     fillPath(repeatPath(shell, shells), FOAM),
     strokePath(repeatPath('M-28,-18L0,26L-10,-32M10,-32L0,26L28,-18', shells), CORAL[2], { width: 4 }),
-    fillPath(createStar({ x: 760, y: 1580, radius: 38, innerRatio: 0.4, rotation: 14 }), CORAL[0]),
+    fillPath(createStar({ x: 520, y: 1584, radius: 32, innerRatio: 0.4, rotation: 14 }), CORAL[0]),
   );
 }
 
 const drawScene = (): SceneNode[] => [
   ...drawSky(),
   ...drawSeabed(),
+  ...drawLeapingFish(),
   drawWall(1),
   drawWall(-1),
   ...drawProcession(),
@@ -270,10 +291,11 @@ export const design: DesignSource = {
   occasionId: 'passover',
   name: 'The sea parts',
   description:
-    'The sea parts into two curling walls, and Miriam dances with her timbrel as families walk towards the sunrise.',
+    'The sea parts into two curling walls, fish leap between them, and Miriam dances with her timbrel beside a child as families walk towards the sunrise.',
   titleColor: '#17487e',
   accentColor: '#8e2838',
   backgroundColor: SKY,
-  focusY: 1170,
+  focusY: 1120,
+  posterFrame: 92,
   drawScene,
 };

@@ -22,6 +22,7 @@ import {
   transformPath,
   type DesignSource,
   type Placement,
+  type SceneChild,
   type SceneNode,
   type Tones,
 } from '../../kit';
@@ -142,7 +143,7 @@ const drawPottedAgave = (placement: Placement): SceneNode =>
     ),
   );
 
-const drawFloat = (placement: Placement, radius: number, nodes: SceneNode[]): SceneNode =>
+const drawFloat = (placement: Placement, radius: number, nodes: SceneChild[]): SceneNode =>
   createGroup(
     {
       ...placement,
@@ -154,14 +155,14 @@ const drawFloat = (placement: Placement, radius: number, nodes: SceneNode[]): Sc
       { timeline: { keyframes: createBurst({ duration: 240 }), delay: radius / 2 } },
       strokePath(createBlob({ radius: radius * 1.3, error: 0.02 }), AQUA[2], { width: 6 }),
     ),
-    createGroup({ oscillate: { rotation: 9 } }, nodes),
+    createGroup({ oscillate: { rotation: 6 } }, nodes),
   );
 
 export const design: DesignSource = {
   occasionId: 'pool-party',
   name: 'Just floating',
   description:
-    'Seen from above, a sunbather drifts on a watermelon ring beside a dachshund on an air mattress, between striped umbrellas and palms.',
+    'Seen from above, a sunbather holds her hat and lifts a drink as she drifts on a watermelon ring beside a dachshund on an air mattress.',
   titleColor: CREAM,
   accentColor: '#ffe58c',
   backgroundColor: DEEP_WATER,
@@ -171,26 +172,26 @@ export const design: DesignSource = {
     drawWater(),
     createGroup(
       {
-        x: 520,
+        x: 480,
         y: 1370,
         rotation: 6,
         scale: 1.12,
         enter: { delay: 20, duration: 90, x: -640, fade: false },
-        oscillate: { x: 44, rotation: 5 },
+        oscillate: { x: 24, rotation: 5 },
       },
       drawDogOnMattress(),
     ),
     drawDeck(),
     createGroup({ x: -30, y: 470 }, drawLadder()),
-    drawFloat({ x: 510, y: 930, rotation: -32 }, 290, drawSunbather()),
+    drawFloat({ x: 530, y: 930, rotation: -42 }, 290, drawSunbather()),
     drawFloat({ x: 826, y: 640, scale: 0.86 }, 100, drawCitrusSlice(YELLOW)),
-    drawFloat({ x: 850, y: 870, scale: 0.8 }, 70, drawBeachBall()),
+    drawFloat({ x: 866, y: 840, scale: 0.8 }, 70, drawBeachBall()),
     drawPottedAgave({ x: 1064, y: 700 }),
     drawPottedAgave({ x: 1070, y: 470, scale: 0.7 }),
     drawPottedAgave({ x: 10, y: 920, scale: 0.95 }),
     [
-      { x: 560, y: 590, scale: 0.36 },
-      { x: 900, y: 1020, scale: 0.42 },
+      { x: 250, y: 1170, scale: 0.36 },
+      { x: 790, y: 1400, scale: 0.42 },
     ].map((placement) => createGroup({ ...placement, oscillate: { rotation: 16, y: 8 } }, drawHibiscus(PINK))),
     drawFlorets(
       [

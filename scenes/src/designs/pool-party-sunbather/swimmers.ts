@@ -1,5 +1,6 @@
 import {
   brushPath,
+  createBurst,
   createDots,
   createDryBrush,
   createEllipse,
@@ -21,6 +22,7 @@ import {
   type SceneNode,
   type Tones,
 } from '../../kit';
+import { createLimb } from '../people-shared/body';
 import { CREAM, INK, LEAF, LIME, PINK, RED, YELLOW } from '../pool-party-shared/palette';
 
 const SKIN: Tones = ['#9a5634', '#c47c4e', '#e8a878'];
@@ -42,37 +44,45 @@ const drawWatermelonRing = (): SceneNode[] => [
   ),
 ];
 
-const drawLimb = (spine: string, startWidth: number, endWidth: number): SceneNode[] =>
-  drawShadedShape(createTaper(spine, { startWidth, endWidth }), { tones: SKIN, shadeWidth: 9 });
+const drawSkin = (outline: string): SceneNode[] => drawShadedShape(outline, { tones: SKIN, shadeWidth: 9 });
 
 /** Along +x from the wrist. */
 const drawHand = (): SceneNode[] => [
-  strokePath('M0,0H20', SKIN[1], { width: 30 }),
-  strokePath('M20,-10L54,-15M20,-3L60,-3M20,4L57,8M18,10L46,19M8,-8L28,-30', SKIN[1], { width: 10 }),
+  strokePath('M0,0H20', SKIN[1], { width: 28 }),
+  strokePath('M20,-9Q40,-16 54,-12M20,-3Q44,-6 60,0M20,4Q42,4 55,12M18,9Q34,12 44,22M8,-8Q16,-24 30,-28', SKIN[1], {
+    width: 10,
+  }),
 ];
 
-const drawLeg = (side: number): SceneNode =>
+/** The straight leg trails in the water; the bent one crosses it and kicks from the knee. */
+const drawLegs = (): SceneChild[] => [
+  [0, 60].map((delay) =>
+    createGroup(
+      { x: -26, y: 440, timeline: { keyframes: createBurst({ duration: 120 }), cycles: 2, delay } },
+      strokePath(createEllipse({ radius: 76, radiusY: 60 }), CREAM, { width: 6 }),
+    ),
+  ),
+  drawSkin(
+    'M-72,40C-96,110 -66,180 -54,232C-66,290 -40,340 -36,386C-46,410 -46,456 -28,462C-4,456 -4,414 -10,384C-6,330 6,280 0,232C14,170 24,120 20,70Z',
+  ),
+  brushPath('M-56,100Q-54,160 -36,216M-38,256Q-38,300 -26,350', SKIN[2], { width: 9 }),
   createGroup(
-    { scaleX: side, pivot: [0, 80], y: 0, oscillate: { rotation: 3, cycles: 2, phase: side * 0.2 } },
-    drawShadedShape(
-      'M2,70C-2,130 16,190 24,230C18,290 34,340 34,384C26,420 36,456 56,456C84,452 72,414 62,382C70,330 92,280 80,224C92,160 100,100 76,40Z',
-      { tones: SKIN, shadeWidth: 9 },
-    ),
-    brushPath('M34,110Q36,170 46,216M44,250Q42,300 48,350', SKIN[2], { width: 9 }),
-    strokePath(
-      createDots([
-        [44, 444],
-        [55, 448],
-        [65, 443],
-      ]),
-      RED[1],
-      { width: 8 },
-    ),
-  );
+    { pivot: [136, 190], oscillate: { rotation: 9, cycles: 2 } },
+    drawSkin('M114,172C84,210 60,280 36,314C14,322 -6,352 -16,380C6,394 44,358 62,336C100,300 152,262 164,200Z'),
+    strokePath('M38,308l26,20', CREAM, { width: 7 }),
+    strokePath('M-10,376h1M0,380h1', RED[1], { width: 8 }),
+  ),
+  fillPath('M0,84C30,140 80,180 112,210C140,232 176,206 162,176C146,120 120,60 84,26Z', SKIN[1]),
+  brushPath('M14,104Q50,160 108,204', SKIN[0], { width: 10 }),
+  brushPath('M92,76Q126,124 144,180', SKIN[2], { width: 11 }),
+];
 
-const drawFace = (): SceneNode[] => [
+const drawHat = (): SceneNode[] => [
   fillPath(createScallop({ radius: 128, lobeCount: 22, depth: 0.04, error: 0.01 }), '#ffe6ac'),
   strokePath([114, 94].map((radius) => createEllipse({ radius })).join(''), INK, { width: 9 }),
+];
+
+const drawFace = (): SceneNode[] => [
   fillPath(createScallop({ y: 16, radius: 72, lobeCount: 11, depth: 0.16 }), '#3c2028'),
   strokePath('M0,60V96', SKIN[0], { width: 34 }),
   fillPath('M-46,6Q-10,-4 8,-30Q24,0 46,6C50,60 20,78 0,78C-20,78 -50,60 -46,6Z', SKIN[1]),
@@ -82,20 +92,32 @@ const drawFace = (): SceneNode[] => [
   fillPath('M-11,54H11Q0,63 -11,54Z', CREAM),
 ];
 
-export function drawSunbather(): SceneNode[] {
+export function drawSunbather(): SceneChild[] {
   const swimsuit =
-    'M-62,-108Q-30,-126 0,-98Q30,-126 62,-108C68,-70 48,-44 50,-14C54,14 74,30 80,52Q30,66 10,104H-10Q-30,66 -80,52C-74,30 -54,14 -50,-14C-48,-44 -68,-70 -62,-108Z';
+    'M-80,-100Q-52,-124 -18,-100Q8,-132 42,-118C56,-80 38,-52 42,-26C48,0 80,6 90,36Q40,60 24,102L2,104Q-24,66 -74,60C-70,30 -48,12 -50,-14C-52,-44 -82,-64 -80,-100Z';
   return [
     ...drawWatermelonRing(),
-    drawLeg(1),
-    drawLeg(-1),
-    ...drawLimb('M-58,-132L-146,-78Q-160,-68 -166,-54L-196,20', 46, 25),
-    createGroup({ x: -196, y: 20, rotation: 100 }, drawHand()),
-    strokePath('M-206,6l24,6', CREAM, { width: 8 }),
-    fillPath('M-70,-146L0,-166L70,-146L60,-80H-60Z', SKIN[1]),
+    drawLegs(),
+    fillPath('M-92,-128Q-70,-150 -44,-156L-8,-162Q20,-160 50,-154L44,-80H-72Z', SKIN[1]),
+    createGroup({ x: -42, y: -240 }, drawHat()),
+    drawSkin(
+      createLimb([
+        [-74, -124, 24],
+        [-186, -160, 18],
+        [-166, -250, 12],
+      ]),
+    ),
+    createGroup({ x: -166, y: -250, rotation: -58 }, drawHand()),
+    strokePath('M-182,-240l26,6', CREAM, { width: 8 }),
     createGroup(
-      { pivot: [58, -132], timeline: { keyframes: createPoseHold({ startFrame: 40, rotation: -18 }) } },
-      drawLimb('M58,-132L136,-62Q150,-52 158,-68L190,-136', 46, 26),
+      { pivot: [36, -136], timeline: { keyframes: createPoseHold({ startFrame: 40, rotation: -18 }) } },
+      drawSkin(
+        createLimb([
+          [36, -136, 23],
+          [132, -72, 18],
+          [190, -136, 12],
+        ]),
+      ),
       createGroup({ x: 188, y: -132, rotation: -40, scale: 1.1 }, drawHand()),
       createGroup(
         { x: 196, y: -190 },
@@ -116,8 +138,8 @@ export function drawSunbather(): SceneNode[] {
         ),
       ],
     }),
-    strokePath(mirrorPath('M42,-112L22,-160'), YELLOW[1], { width: 9 }),
-    createGroup({ y: -252, rotation: -8 }, drawFace()),
+    strokePath('M-60,-106L-48,-152M22,-118L2,-158', YELLOW[1], { width: 9 }),
+    createGroup({ x: -36, y: -230, rotation: -4 }, drawFace()),
   ];
 }
 
