@@ -44,7 +44,7 @@ async def save_thank_you(
 async def upload_photo(
     photo_id: PhotoId, request: Request, session: SessionDep, user: UserDep, event: EventDep
 ) -> ThankYouPhoto:
-    """The body is the JPEG, PNG or WebP file itself.
+    """The body is the JPEG or PNG file itself.
 
     Codes: 402 `photo_limit`; 409 `too_many_photos` and `event_not_ended`; 422 `invalid_photo` and
     `photo_too_large`.

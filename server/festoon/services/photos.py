@@ -14,7 +14,8 @@ from festoon import limits
 from festoon.errors import InvalidInputError
 
 # Naming the decoders keeps untrusted bytes away from Pillow's rarely used ones.
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Not WebP: its decoder needs over 700 MB for a photo at the pixel limit.
+ACCEPTED_FORMATS = ("JPEG", "PNG")
 JPEG_QUALITY = 85
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 OUTPUT_ROWS_PER_STRIP = 8
@@ -51,7 +52,7 @@ def encode_photo(file: IO[bytes]) -> EncodedPhoto:
     # Pillow's parsers raise many exception types for a damaged file, such as IndexError.
     except Exception as error:
         raise InvalidInputError(
-            {"body": "That file isn't a photo we can read. Use a JPEG, PNG or WebP."},
+            {"body": "That file isn't a photo we can read. Use a JPEG or PNG."},
             code="invalid_photo",
         ) from error
 
