@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 type StorageEntry = [key: string, value: string];
+type StoredEntries = readonly (readonly [string, string | null])[];
 
 /**
  * Android stores a row of any size but cannot read one above 2 MB, which would fail every later launch. A UTF-16 code
@@ -14,6 +15,17 @@ const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
 function getChunkKey(key: string, chunkIndex: number): string {
   return `${key}${CHUNK_KEY_SEPARATOR}${chunkIndex}`;
+}
+
+function listChunkKeys(key: string, value: string | null): string[] {
+  const chunkCount = value?.startsWith(HEADER_PREFIX) ? Number(value.slice(HEADER_PREFIX.length)) : 0;
+  return Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+}
+
+/** The chunks left behind by records that have since shrunk or been deleted. */
+export function listUnusedChunkKeys(entries: StoredEntries): string[] {
+  const usedKeys = new Set(entries.flatMap(([key, value]) => listChunkKeys(key, value)));
+  return entries.map(([key]) => key).filter((key) => key.includes(CHUNK_KEY_SEPARATOR) && !usedKeys.has(key));
 }
 
 /** Returns the storage entries of one record: the record itself, or a header and its chunks. */
@@ -33,14 +45,13 @@ export function splitRecord(key: string, json: string): StorageEntry[] {
 }
 
 /** The inverse of `splitRecord`, for the entries of any number of records. Chunks without a header are ignored. */
-export function joinRecords(entries: readonly (readonly [string, string | null])[]): StorageEntry[] {
+export function joinRecords(entries: StoredEntries): StorageEntry[] {
   const valuesByKey = new Map(entries);
   return entries.flatMap(([key, value]): StorageEntry[] => {
     if (value === null || key.includes(CHUNK_KEY_SEPARATOR)) return [];
     if (!value.startsWith(HEADER_PREFIX)) return [[key, value]];
 
-    const chunkCount = Number(value.slice(HEADER_PREFIX.length));
-    const chunks = Array.from({ length: chunkCount }, (_, index) => valuesByKey.get(getChunkKey(key, index)));
+    const chunks = listChunkKeys(key, value).map((chunkKey) => valuesByKey.get(chunkKey));
     return [[key, chunks.join('')]];
   });
 }

@@ -34,6 +34,12 @@ test('a small value replaces a large record', async () => {
   expect(await readRecord()).toBe('Ann');
 });
 
+test('a deleted large record leaves nothing after the next launch', async () => {
+  await readRecord();
+  queueWrite('guests', 'party', null);
+  expect(await readStoredValues()).toHaveLength(0);
+});
+
 test('no stored value holds half of a surrogate pair', async () => {
   expect((await readStoredValues()).every((value) => value.isWellFormed())).toBe(true);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { joinRecords, splitRecord } from './recordChunks';
+import { joinRecords, listUnusedChunkKeys, splitRecord } from './recordChunks';
 
 /** Keys are `v1/<owner>/<collection>/<id>`; the prefix is the version of the stored format. */
 const FORMAT_PREFIX = 'v1';
@@ -20,7 +20,10 @@ export async function openOwnerStorage(accountId: string | null): Promise<Collec
   await flushWrites();
   const prefix = getOwnerPrefix(accountId);
   const collections: Collections = {};
-  for (const [key, json] of joinRecords(await AsyncStorage.multiGet(await listKeys(prefix)))) {
+  const entries = await AsyncStorage.multiGet(await listKeys(prefix));
+  const unusedKeys = listUnusedChunkKeys(entries);
+  if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
+  for (const [key, json] of joinRecords(entries)) {
     const [collection = '', ...idParts] = key.slice(prefix.length).split('/');
     (collections[collection] ??= {})[idParts.join('/')] = JSON.parse(json);
   }
