@@ -26,7 +26,7 @@ async function openGuests(openDevice: OpenDevice, { isUnlocked = false, guestNam
   return { host, eventId, page, getGuestNames: () => getServerGuestNames(host, eventId) };
 }
 
-test('acceptance 2: the fourth guest of a free account opens the Unlock screen', async ({ openDevice }) => {
+test('the fourth guest of a free account opens the Unlock screen', async ({ openDevice }) => {
   const { page, getGuestNames } = await openGuests(openDevice);
   await addPersonByHand(page, { name: 'Ann', phone: '202-555-0141' });
   await addPersonByHand(page, { name: 'Bo', email: 'bo@example.com' });

@@ -29,7 +29,7 @@ function readSceneFrame(page: Page): Promise<string> {
   return page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
 }
 
-test('acceptance 1: signed out, every design of every occasion plays in its colours', async ({ openDevice }) => {
+test('signed out, every design of every occasion plays in its colours', async ({ openDevice }) => {
   test.setTimeout(occasions.length * TIMEOUT_PER_OCCASION_MS);
   const page = await openDevice();
   await pressButton(page, 'Browse designs');

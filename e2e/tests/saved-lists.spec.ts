@@ -44,7 +44,7 @@ async function deleteOpenList(page: Page) {
   await getButton(page.getByRole('dialog', { name: /^Delete/ }), 'Delete list').click();
 }
 
-test('acceptance 12: a list saved on device 1 appears after signing in on device 2', async ({ openDevice }) => {
+test('a list saved on device 1 appears after signing in on device 2', async ({ openDevice }) => {
   const host = await createHost();
   const eventId = await createEvent(host);
   await addGuests(host, eventId, [{ name: 'Ann' }, { name: 'Bo' }]);

@@ -32,7 +32,7 @@ async function openSendScreen(
   return { page, getStatuses };
 }
 
-test('acceptance 3: sending a second free event opens Unlock', async ({ openDevice }) => {
+test('sending a second free event opens Unlock', async ({ openDevice }) => {
   const host = await createHost();
   await createSentEvent(host, [ANN]);
   const eventId = await createEvent(host, { title: 'Second party' });
@@ -47,7 +47,7 @@ test('acceptance 3: sending a second free event opens Unlock', async ({ openDevi
   await expect(getButton(page, 'Text Bo')).toBeVisible();
 });
 
-test('acceptance 4 on iOS: only the guest whose text was sent shows as sent', async ({ openDevice }) => {
+test('on iOS, only the guest whose text was sent shows as sent', async ({ openDevice }) => {
   const { page, getStatuses } = await openSendScreen(openDevice, { composer: 'ios' });
 
   await pressButton(page, 'Text Ann');
@@ -58,7 +58,7 @@ test('acceptance 4 on iOS: only the guest whose text was sent shows as sent', as
   await expect.poll(getStatuses).toEqual(['unopened', 'unsent']);
 });
 
-test('acceptance 4 on Android: only the guest whose text was confirmed shows as sent', async ({ openDevice }) => {
+test('on Android, only the guest whose text was confirmed shows as sent', async ({ openDevice }) => {
   const { page, getStatuses } = await openSendScreen(openDevice, { composer: 'android' });
 
   await pressButton(page, 'Text Ann');

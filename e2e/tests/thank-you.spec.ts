@@ -19,10 +19,7 @@ function getPhoto(page: Page, photoNumber: number) {
   return page.getByRole('button', { name: `Photo ${photoNumber}`, exact: true });
 }
 
-test('acceptance 10: of 7 photos only 6 are accepted, and the guest link shows the card', async ({
-  openDevice,
-  openGuestLink,
-}) => {
+test('of 7 photos only 6 are accepted, and the guest link shows the card', async ({ openDevice, openGuestLink }) => {
   const host = await createHost({ isUnlocked: true });
   const event = await createPastEvent(host);
   const page = await openDevice(getComposerOptions(host, event.id));
