@@ -27,6 +27,8 @@ test.describe('dates', () => {
 
   test('a time inside a daylight-saving gap moves forward and says so', async ({ openDevice }) => {
     const { page } = await openEditor(openDevice, { startAt: '2027-03-14T23:00:00.000Z' });
+    await page.clock.setSystemTime(JANUARY_NOON);
+    await page.reload();
     await pickValue(page, /^Start time/, '02:30');
     await expect(page.getByText('Clocks skip ahead that night, so this moved to 3:30 AM.')).toBeVisible();
   });
@@ -37,6 +39,7 @@ test.describe('dates', () => {
     await page.reload();
     await expect(page.getByText('That time has passed')).toBeVisible();
     await pickValue(page, /^Start time/, '12:30');
+    await expect(page.getByRole('button', { name: 'Start time, 12:30 PM' })).toBeVisible();
     await expect(page.getByText('That time has passed')).toBeHidden();
   });
 
