@@ -35,6 +35,8 @@ def normalize_name(name: str) -> str:
 
 def find_likely_duplicates(guests: Sequence[Guest]) -> dict[UUID, UUID]:
     """Map each group-link guest to an invited or earlier guest who looks like the same person."""
+    if all(guest.source is not GuestSource.GROUP for guest in guests):
+        return {}
     guest_ids_by_key: dict[tuple[str, str], UUID] = {}
     duplicates = {}
     for guest in sorted(guests, key=lambda guest: guest.source is GuestSource.GROUP):
