@@ -18,7 +18,7 @@ import { useEventCardLabel, type EventCardProps } from './eventCard';
 
 const ARTWORK_WIDTH_RATIO = 0.25;
 const ARTWORK_ASPECT_RATIO = 0.72;
-/** A narrower card drops the buttons' icons to keep them on one line. */
+/** A narrower card drops the buttons' icons and some padding to keep them on one line. */
 const MIN_WIDTH_FOR_ICONS = 345;
 
 export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: EventCardProps): ReactElement {
@@ -58,6 +58,7 @@ export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: Eve
             icon={hasIcons ? Repeat : undefined}
             variant="filled"
             size="small"
+            style={!hasIcons && styles.narrowButton}
             onPress={() => onReuse(event)}
           />
           <Button
@@ -66,6 +67,7 @@ export function PastEventCard({ event, width, onOpen, onOpenMenu, onReuse }: Eve
             icon={hasIcons ? Heart : undefined}
             variant="filled"
             size="small"
+            style={!hasIcons && styles.narrowButton}
             onPress={() => openEventScreen(event.id, 'thank-you')}
           />
         </View>
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   body: { flex: 1, gap: spacing.sm },
   texts: { flexGrow: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
+  narrowButton: { paddingHorizontal: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
