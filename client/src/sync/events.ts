@@ -1,5 +1,4 @@
 import { callApi } from '@/api/client';
-import { isGoneError } from '@/api/errors';
 import { queryClient, queryKeys } from '@/api/queryClient';
 import type { EventDetail, EventFields, EventMetadata, EventSummary, Schemas } from '@/api/types';
 import { getContent, hasLocalEdits } from '@/lib/sync/document';
@@ -13,7 +12,7 @@ import { deleteOrphanedRecords } from '@/store/orphanedRecords';
 import { addSyncNotice } from '@/store/syncNotices';
 
 import type { DocumentEndpoint } from './documentEndpoint';
-import { receiveVersions, removeUnlistedDocuments } from './receiveVersions';
+import { receiveVersions, removeUnlistedDocuments, runDownload } from './receiveVersions';
 import { uploadDocument } from './uploadDocument';
 
 const eventEndpoint: DocumentEndpoint<EventFields, EventMetadata> = {
@@ -86,7 +85,7 @@ export async function downloadEvents(): Promise<void> {
 export async function downloadEvent(eventId: string): Promise<void> {
   const guestsRevision = guestsStore.getRecord(eventId)?.base.revision;
   if (guestsRevision === undefined) return downloadEventWithGuests(eventId);
-  await runEventDownload(eventId, async () => {
+  await runDownload(eventEndpoint, eventId, async () => {
     const summary = await callApi((api) => api.GET('/events/{eventId}/summary', { params: { path: { eventId } } }));
     if (summary.guestsRevision !== guestsRevision) await downloadEventWithGuests(eventId);
     else receiveVersions(eventEndpoint, { [eventId]: toEventVersion(summary) });
@@ -94,19 +93,9 @@ export async function downloadEvent(eventId: string): Promise<void> {
 }
 
 function downloadEventWithGuests(eventId: string): Promise<void> {
-  return runEventDownload(eventId, async () => {
+  return runDownload(eventEndpoint, eventId, async () => {
     receiveEvent(await callApi((api) => api.GET('/events/{eventId}', { params: { path: { eventId } } })));
   });
-}
-
-/** Removes the event when the server answers that it was deleted. */
-async function runEventDownload(eventId: string, download: () => Promise<void>): Promise<void> {
-  try {
-    await download();
-  } catch (error) {
-    if (!isGoneError(error)) throw error;
-    removeEvent(eventId);
-  }
 }
 
 export function receiveEvent({ guests, ...summary }: EventDetail): void {

@@ -1,5 +1,4 @@
 import { callApi } from '@/api/client';
-import { isGoneError } from '@/api/errors';
 import type { GuestList } from '@/api/types';
 import { getContent, hasLocalEdits } from '@/lib/sync/document';
 import { mergeListVersions, type ListContent } from '@/lib/sync/rules';
@@ -10,7 +9,7 @@ import { deleteOrphanedRecords } from '@/store/orphanedRecords';
 import { addSyncNotice } from '@/store/syncNotices';
 
 import type { DocumentEndpoint } from './documentEndpoint';
-import { receiveVersions, removeUnlistedDocuments } from './receiveVersions';
+import { receiveVersions, removeUnlistedDocuments, runDownload } from './receiveVersions';
 import { uploadDocument } from './uploadDocument';
 
 const listEndpoint: DocumentEndpoint<ListContent, null> = {
@@ -46,14 +45,11 @@ export async function downloadLists(): Promise<void> {
   }
 }
 
-export async function downloadList(listId: string): Promise<void> {
-  try {
+export function downloadList(listId: string): Promise<void> {
+  return runDownload(listEndpoint, listId, async () => {
     const list = await callApi((api) => api.GET('/lists/{listId}', { params: { path: { listId } } }));
     receiveVersions(listEndpoint, { [listId]: toListVersion(list) });
-  } catch (error) {
-    if (!isGoneError(error)) throw error;
-    removeList(listId);
-  }
+  });
 }
 
 /** Removes a list that the server no longer has. Unsynced edits to it become a new list. */

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { isGoneError } from '@/api/errors';
 import {
   createDocument,
   getContent,
@@ -36,6 +37,20 @@ export function receiveVersions<Content, Metadata>(
   }
   store.setRecords(updates);
   restoredIds.forEach((id) => deletion?.handleRestored(id));
+}
+
+/** Runs the download of one document, and removes the document when the server answers that it was deleted. */
+export async function runDownload<Content, Metadata>(
+  { handleGone }: DocumentEndpoint<Content, Metadata>,
+  id: string,
+  download: () => Promise<void>,
+): Promise<void> {
+  try {
+    await download();
+  } catch (error) {
+    if (!isGoneError(error)) throw error;
+    handleGone(id);
+  }
 }
 
 /** Treats every document that the server once stored and no longer lists as deleted. */
