@@ -27,40 +27,35 @@ interface EventSheetsProps {
 }
 
 /** An event's menu, and the reuse and deletion sheets that it leads to. */
-export function EventSheets({ sheets, onDeleted }: EventSheetsProps): ReactElement | null {
-  const { event, openSheetName, reuseCount, openSheet, closeSheet } = sheets;
-  if (!event) return null;
-  const title = getEventTitle(event);
-
+export function EventSheets({ sheets, onDeleted }: EventSheetsProps): ReactElement {
+  const { menu, reuse, delete: deletion, openSheet } = sheets;
   return (
     <>
-      <ActionSheet
-        isOpen={openSheetName === 'menu'}
-        onClose={closeSheet}
-        title={title}
-        subtitle={getOccasion(event.occasionId).name}
-        leading={<DesignThumbnail design={getDesign(event.designId, event.occasionId)} size={sizes.row} />}
-        actions={getMenuActions(event, openSheet)}
-      />
-      <ActionSheet
-        isOpen={openSheetName === 'delete'}
-        onClose={closeSheet}
-        title={`Delete “${title}”?`}
-        subtitle={
-          event.hasLinks
-            ? 'Its links will stop working, and its guests, replies and photos are deleted for good.'
-            : 'The draft and its guests are deleted for good. Saved lists stay as they are.'
-        }
-        actions={getDeletionActions(event, onDeleted)}
-      />
-      {sheets.reusedEvent && (
-        <ReuseSheet
-          key={reuseCount}
-          event={sheets.reusedEvent}
-          isOpen={openSheetName === 'reuse'}
-          onClose={closeSheet}
+      {menu.value && (
+        <ActionSheet
+          isOpen={menu.isOpen}
+          onClose={menu.close}
+          title={getEventTitle(menu.value)}
+          subtitle={getOccasion(menu.value.occasionId).name}
+          leading={<DesignThumbnail design={getDesign(menu.value.designId, menu.value.occasionId)} size={sizes.row} />}
+          actions={getMenuActions(menu.value, openSheet)}
         />
       )}
+      {deletion.value && (
+        <ActionSheet
+          isOpen={deletion.isOpen}
+          onClose={deletion.close}
+          title={`Delete “${getEventTitle(deletion.value)}”?`}
+          subtitle={
+            deletion.value.hasLinks
+              ? 'Its links will stop working, and its guests, replies and photos are deleted for good.'
+              : 'The draft and its guests are deleted for good. Saved lists stay as they are.'
+          }
+          actions={getDeletionActions(deletion.value, onDeleted)}
+        />
+      )}
+      {/* The key gives each opening a new draft ID and no choices. */}
+      {reuse.value && <ReuseSheet key={reuse.key} event={reuse.value} isOpen={reuse.isOpen} onClose={reuse.close} />}
     </>
   );
 }
